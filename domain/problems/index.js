@@ -1,0 +1,14 @@
+import accounts from './accounts.js';
+import input from './input.js';
+import leaf from './leaf.js';
+import protocol from './protocol.js';
+import registry from './registry.js';
+
+/** Every problem code, with its HTTP status and its sentence in each language. */
+export default {
+  ...accounts,
+  ...input,
+  ...leaf,
+  ...protocol,
+  ...registry,
+};

@@ -1,0 +1,21 @@
+const sortKeys = (key, value) =>
+  value && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(
+        Object.entries(value)
+          .filter(([, inner]) => inner !== null)
+          .sort(([a], [b]) => (a < b ? -1 : 1)),
+      )
+    : value;
+
+/** JSON that is the same for equal values, whatever their key order and null fields. */
+export const canonicalJson = (value) => JSON.stringify(value, sortKeys);
+
+export const sameValue = (a, b) =>
+  a === b ||
+  (typeof a === 'object' && typeof b === 'object' && canonicalJson(a) === canonicalJson(b));
+
+/** The fields of `next` whose values differ from those in `before`. */
+export const changedFields = (before, next) =>
+  Object.fromEntries(
+    Object.entries(next).filter(([name, value]) => !sameValue(before[name], value)),
+  );

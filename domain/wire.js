@@ -1,0 +1,89 @@
+import { MINUTE_MS } from './calendar.js';
+import Problem from './Problem.js';
+import { sameValue } from './sameValue.js';
+
+// The format of POST /sync, which docs/sync.md describes.
+
+/** Every reply carries this as `app`, which tells it from a captive portal's answer. */
+export const APP_MARK = 'tea-grower';
+
+export const MAX_BATCH = 500;
+export const MAX_PAGE = 5000;
+
+/** A phone whose clock is off by more than this is told so, and its weighings are reviewed. */
+export const CLOCK_TOLERANCE_MS = 60 * MINUTE_MS;
+
+const packRun = (rows) => {
+  const run = { count: rows.length, same: {}, each: {} };
+  for (const name of Object.keys(rows[0])) {
+    const column = rows.map((row) => row[name]);
+    if (column.every((value) => sameValue(value, column[0]))) [run.same[name]] = column;
+    else run.each[name] = column;
+  }
+  return run;
+};
+
+/**
+ * Turns rows into runs of columns, in order: like values side by side gzip far smaller. A run is
+ * the neighbouring rows with the same field names.
+ */
+export const packRows = (rows) => {
+  const runs = [];
+  let shape;
+  for (const row of rows) {
+    const rowShape = Object.keys(row).join();
+    if (rowShape !== shape) runs.push([]);
+    shape = rowShape;
+    runs.at(-1).push(row);
+  }
+  return runs.map(packRun);
+};
+
+export const unpackRows = (runs) =>
+  runs.flatMap(({ count, same, each }) => {
+    const columns = Object.entries(each);
+    return Array.from({ length: count }, (_, index) => {
+      const row = { ...same };
+      for (const [name, column] of columns) row[name] = column[index];
+      return row;
+    });
+  });
+
+/** A create is known by its record's id. Other changes carry their own `key`, and `madeAt`. */
+export const packChanges = (changes) =>
+  packRows(
+    changes.map(({ kind, op, id, key, madeAt, fields }) => ({
+      ...fields,
+      $kind: kind,
+      $op: op,
+      $id: id,
+      ...(op !== 'create' && { $key: key, $madeAt: madeAt }),
+    })),
+  );
+
+export const unpackChanges = (runs) => {
+  if (runs.reduce((total, run) => total + run.count, 0) > MAX_BATCH) throw new Problem('too_big');
+  return unpackRows(runs).map(({ $kind, $op, $id, $key, $madeAt, ...fields }) => ({
+    kind: $kind,
+    op: $op,
+    id: $id,
+    key: $key,
+    madeAt: $madeAt,
+    fields,
+  }));
+};
+
+const textsIn = (value) => {
+  if (typeof value === 'string') return [value];
+  return value && typeof value === 'object' ? Object.values(value).flatMap(textsIn) : [];
+};
+
+/** Whether a change is to, or mentions, any of a Set of record ids. */
+export const dependsOn = (change, ids) =>
+  ids.size > 0 && (ids.has(change.id) || textsIn(change.fields).some((text) => ids.has(text)));
+
+/** The ids that later changes must wait for while this one is not through. */
+export const idsAtStake = ({ op, id, fields }) =>
+  op !== 'create' && typeof fields?.replacement?.id === 'string'
+    ? [id, fields.replacement.id]
+    : [id];
