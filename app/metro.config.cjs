@@ -1,0 +1,7 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // npm keeps the workspaces' packages at the repository's root.
+  watchFolders: ['../node_modules', '../domain'].map((folder) => path.resolve(__dirname, folder)),
+});
