@@ -1,4 +1,5 @@
 import accounts from './accounts.js';
+import device from './device.js';
 import input from './input.js';
 import leaf from './leaf.js';
 import protocol from './protocol.js';
@@ -7,6 +8,7 @@ import registry from './registry.js';
 /** Every problem code, with its HTTP status and its sentence in each language. */
 export default {
   ...accounts,
+  ...device,
   ...input,
   ...leaf,
   ...protocol,
