@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import theme from '../themes';
+import Button from './Button';
+import Empty from './Empty';
+import Text from './Text';
+
+const { colors, space } = theme;
+
+// FlashList would otherwise hold its place and leave a new first row out of sight.
+const SHOW_NEW_ROWS = { disabled: true };
+
+const idOf = (record) => record.id;
+
+const inSections = (records, keyOf) => {
+  const groups = new Map();
+  for (const record of records) {
+    const key = keyOf(record);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(record);
+  }
+  return [...groups].flatMap(([sectionKey, members]) => [{ sectionKey, members }, ...members]);
+};
+
+const isSection = (item) => item.sectionKey !== undefined;
+
+const SectionHeader = ({ sections: { titleOf, totalOf, detailOf }, sectionKey, members }) => {
+  // A refused record is listed, but is in no total.
+  const counted = members.filter(({ sync }) => sync?.state !== 'refused');
+  return (
+    <View style={styles.section}>
+      <View style={styles.sectionLine}>
+        <Text variant='strong' role='heading' aria-level={2} style={styles.shrink}>
+          {titleOf(sectionKey)}
+        </Text>
+        {totalOf && (
+          <Text variant='strong' style={styles.shrink}>
+            {totalOf(counted, sectionKey)}
+          </Text>
+        )}
+      </View>
+      {detailOf && <Text variant='small'>{detailOf(counted, sectionKey)}</Text>}
+    </View>
+  );
+};
+
+/** A long list in the order given, to fill a screen or sheet. RecordList describes its props. */
+const List = ({
+  records,
+  renderRow,
+  keyOf = idOf,
+  sections,
+  header,
+  loading,
+  emptyHint,
+  emptyIcon,
+  add,
+  ...props
+}) => {
+  const [addHeight, setAddHeight] = useState(theme.sizes.button);
+  const sectionOf = sections?.keyOf;
+  const items = useMemo(
+    () => (sectionOf ? inSections(records, sectionOf) : records),
+    [records, sectionOf],
+  );
+  return (
+    <View style={styles.fill}>
+      <FlashList
+        data={items}
+        renderItem={({ item }) =>
+          isSection(item) ? <SectionHeader sections={sections} {...item} /> : renderRow(item)
+        }
+        keyExtractor={(item) => (isSection(item) ? `section ${item.sectionKey}` : keyOf(item))}
+        getItemType={(item) => (isSection(item) ? 'section' : 'row')}
+        maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        keyboardShouldPersistTaps='handled'
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={<Empty loading={loading} hint={emptyHint} icon={emptyIcon} />}
+        ListFooterComponent={add ? <View style={{ height: addHeight + space.xxl }} /> : null}
+        {...props}
+      />
+      {add && (
+        <View
+          style={styles.add}
+          onLayout={(event) => setAddHeight(event.nativeEvent.layout.height)}
+        >
+          <Button icon='plus' style={theme.shadow} {...add} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { gap: space.lg, padding: space.xl },
+  section: { paddingHorizontal: space.xl, paddingVertical: space.sm, backgroundColor: colors.card },
+  sectionLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+  shrink: { flexShrink: 1 },
+  add: { position: 'absolute', right: space.lg, bottom: space.lg, maxWidth: '90%' },
+});
+
+export default List;

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import theme from '../themes';
+import tones from '../themes/tones';
+import Button from './Button';
+import Icon from './Icon';
+import Text from './Text';
+
+/** A banner that explains or warns. `action` is `{ label, onPress }`: the remedy, if there is one. */
+const Notice = ({ message, title, tone = 'info', icon = tones[tone].icon, action, style }) => {
+  const { color, tint } = tones[tone];
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.notice, { backgroundColor: tint }, style]}
+    >
+      <View style={styles.line}>
+        <Icon name={icon} color={color} />
+        <View style={styles.words}>
+          {title ? (
+            <Text variant='strong' color={color}>
+              {title}
+            </Text>
+          ) : null}
+          <Text color={color}>{message}</Text>
+        </View>
+      </View>
+      {action && <Button variant='outlined' {...action} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: { gap: theme.space.md, padding: theme.space.md, borderRadius: theme.radius },
+  line: { flexDirection: 'row', gap: theme.space.sm },
+  words: { flex: 1 },
+});
+
+export default Notice;

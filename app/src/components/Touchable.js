@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet } from 'react-native';
+import theme from '../themes';
+
+/** Anything that can be tapped: large enough for a thumb, with a role, and dimmed while pressed. */
+const Touchable = ({ role = 'button', label, style, ...props }) => (
+  <Pressable
+    role={role}
+    aria-label={label}
+    style={({ pressed }) => [styles.target, style, pressed && theme.pressed]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  target: { minHeight: theme.sizes.touch, minWidth: theme.sizes.touch },
+});
+
+export default Touchable;

@@ -1,0 +1,8 @@
+export default {
+  chooseLanguage: 'Choose your language',
+  signIn: 'Sign in',
+  signInHint: 'Sign in with your phone number and password.',
+  tryDemo: 'Try the demo as',
+  server: 'Server address',
+  serverHint: 'Your factory gives you this address.',
+};

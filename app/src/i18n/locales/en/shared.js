@@ -1,0 +1,43 @@
+export default {
+  demo: 'Demo with sample data',
+  languageChanged: 'The app is now in English.',
+  gone: 'This record is no longer here.',
+  crashed: 'This screen could not be shown. Everything you saved is safe.',
+  sync: {
+    waiting: 'Waiting to send',
+    refused: 'Not accepted',
+    held: 'Could not be sent',
+  },
+  list: {
+    filters: 'Filters',
+    clearFilters: 'Clear filters',
+    clearSearch: 'Clear search',
+    noMatch: 'Nothing matches. Change the search or the filters.',
+  },
+  previous: {
+    day: 'Previous day',
+    month: 'Previous month',
+    year: 'Previous year',
+  },
+  next: {
+    day: 'Next day',
+    month: 'Next month',
+    year: 'Next year',
+  },
+  form: {
+    choose: 'Choose',
+    none: 'None',
+    nothingToChoose: 'There is nothing to choose from yet.',
+    optional: '%{label} (optional)',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    checkFields: 'Correct what is marked above.',
+    refused: 'This was not accepted. Correct it and save again, or discard it.',
+    leaveTitle: 'Leave without saving?',
+    leaveMessage: 'What you typed will be lost.',
+    leave: 'Leave',
+    stay: 'Keep editing',
+    deleteTitle: 'Delete this?',
+    deleteMessage: 'It cannot be brought back.',
+  },
+};

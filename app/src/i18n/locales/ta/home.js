@@ -1,0 +1,15 @@
+export default {
+  online: 'இணைப்பில்',
+  offline: 'இணைப்பில்லை',
+  profile: 'சுயவிவரம்',
+  tabs: {
+    Home: 'முகப்பு',
+    LeafBook: 'கொழுந்துப் புத்தகம்',
+    Requests: 'கோரிக்கைகள்',
+    Growers: 'செய்கையாளர்',
+    DaySheet: 'நாள் பதிவு',
+    Approvals: 'அனுமதிகள்',
+    Messages: 'செய்திகள்',
+    Services: 'சேவைகள்',
+  },
+};

@@ -1,0 +1,36 @@
+import describeProblem from '@tea-grower/domain/describeProblem';
+import LANGUAGES from '@tea-grower/domain/languages';
+import { I18n } from 'i18n-js';
+import dateFormats from './dateFormats';
+import * as en from './locales/en';
+import * as si from './locales/si';
+import * as ta from './locales/ta';
+import formatNumber from './formatNumber';
+
+const i18n = new I18n({ en: { ...en }, si: { ...si }, ta: { ...ta } });
+
+const createTranslator = (language) => {
+  const t = (key, values) => i18n.t(key, { ...values, locale: language });
+  // Lists call these for every row, so they fill a pattern that is looked up once.
+  const withUnit = (key) => {
+    const pattern = t(key, { value: '#' });
+    return (text) => pattern.replace('#', text);
+  };
+  const inKg = withUnit('common.kgValue');
+  const inRupees = withUnit('common.rupeesValue');
+  return Object.assign(t, dateFormats(language, t), {
+    language,
+    number: formatNumber,
+    kg: (value) => inKg(formatNumber(value, 1, 2)),
+    rupees: (value) =>
+      `${value < 0 ? '−' : ''}${inRupees(formatNumber(Math.abs(value), Number.isInteger(value) ? 0 : 2, 2))}`,
+    district: (district) => t(`districts.${district}`),
+    role: (role) => t(`common.roles.${role}`),
+    problem: (problem) => describeProblem(problem, language),
+  });
+};
+
+const translators = Object.fromEntries(LANGUAGES.map((code) => [code, createTranslator(code)]));
+
+/** `t(key, values)` for one language, with that language's formatters as its properties. */
+export default (language) => translators[language];
