@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">தேயிலைச் செய்கையாளர்</string>
+</resources>

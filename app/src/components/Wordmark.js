@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import teaShoot from '../assets/teaShoot';
+import { useT } from '../i18n';
+import theme from '../themes';
+import Text from './Text';
+
+/** The tea shoot, `size` points high, beside the app's name in the interface language. */
+const Wordmark = ({ size = 56 }) => {
+  const t = useT();
+  return (
+    <View style={styles.row}>
+      <Svg width={size} height={size} viewBox='0 0 100 100' aria-hidden>
+        {teaShoot.map((path) => (
+          <Path key={path} d={path} fill={theme.colors.ink} fillRule='evenodd' />
+        ))}
+      </Svg>
+      <Text variant='figure' style={styles.name}>
+        {t('common.appName')}
+      </Text>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
+  name: { flexShrink: 1 },
+});
+
+export default Wordmark;
