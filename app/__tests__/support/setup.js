@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
+import { camera } from './native/camera';
 import { network } from './native/network';
+import { nfc } from './native/nfc';
 import { storage } from './native/storage';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -11,5 +13,7 @@ beforeAll(() => {
 
 beforeEach(() => {
   storage.reset();
+  nfc.reset();
+  camera.setPermission('authorized');
   network.setOnline(true);
 });

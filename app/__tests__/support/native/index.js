@@ -1,11 +1,19 @@
 /* Stands in for the phone below the libraries, so that their own JavaScript runs in tests. */
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
+import { camera as mockCamera } from './camera';
 import { config } from './config';
+import { location } from './location';
 import { network } from './network';
+import { nfc } from './nfc';
+import { printer } from './printer';
 import { storage } from './storage';
 
 Object.assign(NativeModules, {
+  HtmlToPdf: printer.pdfModule,
   Networking: network.networkingModule,
+  NfcManager: nfc.nativeModule,
+  RNCGeolocation: location.nativeModule,
+  RNShare: printer.shareModule,
   RNAsyncStorage: storage.nativeModule,
   RNCConfigModule: config.nativeModule,
   RNCNetInfo: network.netInfoModule,
@@ -17,6 +25,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('react-native-vision-camera', () => mockCamera.library);
+
+// Collectors carry Android phones, so NFC is loaded as Android's although Jest plays an iPhone.
+Platform.OS = 'android';
+require('../../../src/services/nfc/radio');
+
+Platform.OS = 'ios';
 
 // Hermes lacks these, so code that uses one must fail here too.
 delete global.structuredClone;
