@@ -1,12 +1,12 @@
-import { fileURLToPath } from 'node:url';
 import { FlatCompat } from '@eslint/eslintrc';
 import prettier from 'eslint-config-prettier';
 import jsdoc from 'eslint-plugin-jsdoc';
 import globals from 'globals';
 import layers from './scripts/lint/layers.js';
 import noLiteralText from './scripts/lint/noLiteralText.js';
+import { fromRoot } from './scripts/root.js';
 
-const root = fileURLToPath(new URL('.', import.meta.url));
+const root = fromRoot();
 const compat = new FlatCompat({ baseDirectory: root });
 
 const APP = ['app/{App,index}.js', 'app/src/**', 'app/web/*.js'];

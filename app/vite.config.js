@@ -1,14 +1,46 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 import workletsPlugin from './web/plugins/workletsPlugin.js';
 
 const here = (relative) => fileURLToPath(new URL(relative, import.meta.url));
+
+const installable = VitePWA({
+  strategies: 'injectManifest',
+  srcDir: '.',
+  filename: 'serviceWorker.js',
+  injectRegister: 'script-defer',
+  includeManifestIcons: false,
+  integration: {
+    configureCustomSWViteBuild: (build) => {
+      Object.assign(build, { logLevel: 'warn' });
+    },
+  },
+  injectManifest: {
+    globPatterns: ['**/*.{html,js,css,ttf,png,svg}'],
+    maximumFileSizeToCacheInBytes: 8_000_000,
+    rollupFormat: 'iife',
+  },
+  manifest: {
+    name: 'Tea Grower',
+    short_name: 'Tea Grower',
+    description: 'The leaf book of tea smallholders',
+    theme_color: '#92DDF6',
+    background_color: '#92DDF6',
+    icons: [
+      { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },
+      { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+      { src: 'icon-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+    ],
+  },
+});
 
 export default defineConfig({
   root: here('web'),
   cacheDir: here('../node_modules/.cache/vite'),
   logLevel: 'warn',
-  plugins: [workletsPlugin()],
+  plugins: [workletsPlugin(), installable],
   define: { __DEV__: 'false', global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined' },
   resolve: {
     extensions: ['.web.js', '.js', '.mjs', '.json'],
@@ -25,6 +57,8 @@ export default defineConfig({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
+      // One script, so that a page left open never asks for a file that an update has removed.
+      output: { codeSplitting: false },
       moduleTypes: { '.js': 'jsx' },
       checks: { pluginTimings: false, moduleLevelDirective: false },
     },

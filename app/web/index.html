@@ -8,7 +8,8 @@
     />
     <meta name="color-scheme" content="only light" />
     <meta name="theme-color" content="#92DDF6" />
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Tea Grower</title>
     <link rel="stylesheet" href="./page.css" />
   </head>

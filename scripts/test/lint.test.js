@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { ESLint } from 'eslint';
+import { fromRoot } from '../root.js';
 
-const eslint = new ESLint({ cwd: fileURLToPath(new URL('../..', import.meta.url)) });
+const eslint = new ESLint({ cwd: fromRoot() });
 
 const rulesBrokenBy = async (filePath, code) => {
   const [{ messages }] = await eslint.lintText(code, { filePath });

@@ -1,0 +1,4 @@
+import { buildIfStale, installIfNeeded } from './setUp.js';
+
+await installIfNeeded();
+await buildIfStale();
