@@ -1,0 +1,2 @@
+export default (text) =>
+  new Response(new Blob([text]).stream().pipeThrough(new CompressionStream('gzip'))).arrayBuffer();

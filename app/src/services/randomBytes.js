@@ -1,0 +1,3 @@
+import 'react-native-get-random-values';
+
+export default (length) => global.crypto.getRandomValues(new Uint8Array(length));

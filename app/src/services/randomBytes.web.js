@@ -1,0 +1,1 @@
+export default (length) => window.crypto.getRandomValues(new Uint8Array(length));
