@@ -2,6 +2,7 @@ import accounts from './accounts.js';
 import device from './device.js';
 import input from './input.js';
 import leaf from './leaf.js';
+import link from './link.js';
 import protocol from './protocol.js';
 import registry from './registry.js';
 
@@ -11,6 +12,7 @@ export default {
   ...device,
   ...input,
   ...leaf,
+  ...link,
   ...protocol,
   ...registry,
 };

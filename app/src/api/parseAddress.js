@@ -1,6 +1,7 @@
 import Problem from '@tea-grower/domain/Problem';
 
-const ADDRESS = /^(?:(https?):\/\/)?([a-z0-9.-]+|\[[0-9a-f:]+\])(?::(\d{1,5}))?((?:\/[\w.~-]+)*)\/*$/i;
+const ADDRESS =
+  /^(?:(https?):\/\/)?([a-z0-9.-]+|\[[0-9a-f:]+\])(?::(\d{1,5}))?((?:\/[\w.~-]+)*)\/*$/i;
 const USUAL_PORTS = { http: '80', https: '443' };
 
 /** A typed server address in one spelling, since the phone's records are stored under it. */

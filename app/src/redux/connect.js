@@ -19,7 +19,8 @@ export default (store) => {
   const accountKey = selectAccountKey(store.getState());
   const { address, user } = selectSession(store.getState());
   const api = createApi(clientFor(store, address), {
-    read: () => selectAccountKey(store.getState()) === accountKey && selectSession(store.getState()),
+    read: () =>
+      selectAccountKey(store.getState()) === accountKey && selectSession(store.getState()),
     renew: (reply) => store.dispatch(signedIn({ ...reply, address })),
     end: () => store.dispatch(sessionEnded()),
   });

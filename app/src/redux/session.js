@@ -69,7 +69,10 @@ export const useLanguage = () => {
 /** `[address, setAddress]`. The setter throws a Problem at the field `server`. */
 export const useServerAddress = () => {
   const dispatch = useDispatch();
-  const setAddress = useCallback((typed) => dispatch(serverChosen(parseAddress(typed))), [dispatch]);
+  const setAddress = useCallback(
+    (typed) => dispatch(serverChosen(parseAddress(typed))),
+    [dispatch],
+  );
   return [useSelector(selectServerAddress), setAddress];
 };
 

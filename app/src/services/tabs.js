@@ -5,7 +5,10 @@ const lastInLine = new Map();
 /** Runs `task` once every earlier task under the same name has ended. */
 export const withLock = (name, task) => {
   const result = (lastInLine.get(name) ?? Promise.resolve()).then(task);
-  lastInLine.set(name, result.catch(() => {}));
+  lastInLine.set(
+    name,
+    result.catch(() => {}),
+  );
   return result;
 };
 

@@ -88,7 +88,9 @@ export default class SyncRun {
     const unsaved = reply.unsaved ?? [];
     const setAside = unsaved.filter(({ state }) => state !== 'held');
     // What was held behind a change that is now set aside may be able to go without it.
-    (setAside.length > 0 ? setAside : unsaved).forEach(({ index }) => this.#tried.add(batch[index].key));
+    (setAside.length > 0 ? setAside : unsaved).forEach(({ index }) =>
+      this.#tried.add(batch[index].key),
+    );
 
     this.#largestBatch *= 2;
     this.#done += batch.length - unsaved.length + received;

@@ -61,7 +61,12 @@ export default ({ replica, newId, now, onQueued }) => {
     const madeAt = timeNow();
     const id = input.id ?? newId();
     const read = (time) =>
-      parseChange(kinds[kind], { op: 'create', fields: withSaveTime(kinds[kind], input, time) }, null, madeAt);
+      parseChange(
+        kinds[kind],
+        { op: 'create', fields: withSaveTime(kinds[kind], input, time) },
+        null,
+        madeAt,
+      );
     const [first] = replica.overlay.entriesOf(kind, id);
     if (first?.op === 'create' && sameValue(first.fields, read(first.madeAt))) {
       return replica.overlay.find(kind, id);
@@ -122,7 +127,8 @@ export default ({ replica, newId, now, onQueued }) => {
   const discard = async (key) => {
     const entry = replica.rowsOf(QUEUE).get(key);
     if (!entry?.outcome) return;
-    const dropped = entry.op === 'create' ? replica.overlay.entriesOf(entry.kind, entry.id) : [entry];
+    const dropped =
+      entry.op === 'create' ? replica.overlay.entriesOf(entry.kind, entry.id) : [entry];
     await replica.commit(dropped.reduce((edits, one) => edits.remove(QUEUE, one.key), new Edits()));
     onQueued();
   };

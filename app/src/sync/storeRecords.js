@@ -3,7 +3,8 @@ import { sameValue } from '@tea-grower/domain/sameValue';
 import { AT_HAND, folderOf, SEEN, shelfOf } from './storage/layout.js';
 
 // Where an earlier copy may be. A record changes shelf only while it is open, and so at hand.
-const placesOf = (kind, shelf) => [AT_HAND, shelf].filter(Boolean).map((one) => folderOf(kind, one));
+const placesOf = (kind, shelf) =>
+  [AT_HAND, shelf].filter(Boolean).map((one) => folderOf(kind, one));
 
 /**
  * Adds to `edits` the storing of `records` ({ kind, record }) and the removal of `deleted`

@@ -11,7 +11,9 @@ import storeRecords from './storeRecords.js';
 const knownKinds = (byKind = {}) => Object.entries(byKind).filter(([kind]) => kinds[kind]);
 
 const recordsIn = (byKind) =>
-  knownKinds(byKind).flatMap(([kind, runs]) => unpackRows(runs).map((record) => ({ kind, record })));
+  knownKinds(byKind).flatMap(([kind, runs]) =>
+    unpackRows(runs).map((record) => ({ kind, record })),
+  );
 
 const deletionsIn = (byKind) =>
   knownKinds(byKind).flatMap(([kind, pairs]) => pairs.map(([id, shelf]) => ({ kind, id, shelf })));
@@ -27,7 +29,12 @@ const savedRecordsIn = (reply, applied) => {
 };
 
 /** Adds to `edits` why an entry was not saved, unless it was discarded meanwhile. */
-export const noteUnsaved = (replica, sent, { state, code = 'server_failed', field, params }, edits) => {
+export const noteUnsaved = (
+  replica,
+  sent,
+  { state, code = 'server_failed', field, params },
+  edits,
+) => {
   const entry = replica.rowsOf(QUEUE).get(sent.key);
   if (!entry || state === 'held') return;
   // What the server once accepted is not the author's to correct: it awaits another phone's part.
@@ -66,7 +73,11 @@ export default async (replica, batch, reply, phoneNow) => {
   const records = [...savedRecordsIn(reply, applied), ...page];
 
   const edits = new Edits();
-  const arrivals = await storeRecords(replica, { records, deleted: deletionsIn(reply.deleted) }, edits);
+  const arrivals = await storeRecords(
+    replica,
+    { records, deleted: deletionsIn(reply.deleted) },
+    edits,
+  );
   const next = { ...metaAfter(meta, reply, phoneNow), nextSeq: meta.nextSeq + applied.length };
   applied.forEach((entry, index) => {
     const seq = entry.resent ? entry.seq : meta.nextSeq + index;

@@ -49,7 +49,10 @@ export default class Disk {
     const groups = await Promise.all(inGroups(keys).map((group) => this.#storage.getMany(group)));
     const texts = Object.assign({}, ...groups);
     return names.map((name) => {
-      const stored = numbersOf(name).map((part) => [part, texts[partKey(name, part)] ?? EMPTY_PART]);
+      const stored = numbersOf(name).map((part) => [
+        part,
+        texts[partKey(name, part)] ?? EMPTY_PART,
+      ]);
       return [name, new Folder(name, shapeOf(name), stored)];
     });
   }

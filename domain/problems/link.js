@@ -1,0 +1,33 @@
+// What the app itself says about its link to the server and its storage. No server sends these.
+export default {
+  no_connection: {
+    status: 503,
+    en: 'The server cannot be reached. Check your signal and data, then try again.',
+    si: 'සේවාදායකයට සම්බන්ධ විය නොහැක. සංඥාව සහ ඩේටා පරීක්ෂා කර නැවත උත්සාහ කරන්න.',
+    ta: 'சேவையகத்தை அணுக முடியவில்லை. சமிக்ஞையையும் டேட்டாவையும் சரிபார்த்து மீண்டும் முயலுங்கள்.',
+  },
+  server_unavailable: {
+    status: 503,
+    en: 'The server is not answering. Try again later.',
+    si: 'සේවාදායකය ප්‍රතිචාර නොදක්වයි. පසුව නැවත උත්සාහ කරන්න.',
+    ta: 'சேவையகம் பதிலளிக்கவில்லை. பின்னர் மீண்டும் முயலுங்கள்.',
+  },
+  address_invalid: {
+    status: 422,
+    en: 'Enter the server address that your factory gave you, such as https://leaf.example.lk.',
+    si: 'කර්මාන්තශාලාව ලබා දුන් සේවාදායක ලිපිනය ඇතුළත් කරන්න. උදා: https://leaf.example.lk',
+    ta: 'தொழிற்சாலை தந்த சேவையக முகவரியை உள்ளிடுங்கள். உதாரணம்: https://leaf.example.lk',
+  },
+  storage_full: {
+    status: 507,
+    en: 'Not saved: this device has no room. Free some space, then try again.',
+    si: 'සුරැකුණේ නැත: මෙම උපාංගයේ ඉඩ නැත. ඉඩ නිදහස් කර නැවත උත්සාහ කරන්න.',
+    ta: 'சேமிக்கப்படவில்லை: இந்தச் சாதனத்தில் இடமில்லை. இடத்தை விடுவித்து மீண்டும் முயலுங்கள்.',
+  },
+  app_outdated: {
+    status: 409,
+    en: 'A newer version of the app saved the records on this device. Update the app to open them.',
+    si: 'මෙම උපාංගයේ සටහන් සුරැකුවේ යෙදුමේ නව අනුවාදයකි. ඒවා විවෘත කිරීමට යෙදුම යාවත්කාලීන කරන්න.',
+    ta: 'இந்தச் சாதனத்திலுள்ள பதிவுகளைச் செயலியின் புதிய பதிப்பு சேமித்துள்ளது. அவற்றைத் திறக்கச் செயலியைப் புதுப்பியுங்கள்.',
+  },
+};
