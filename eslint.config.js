@@ -96,6 +96,6 @@ export default [
       'import/no-extraneous-dependencies': ['error', { packageDir: [root, `${root}app`] }],
     },
   },
-  { files: ['{bench,scripts}/**', 'server/{cli.js,cli/**}'], rules: { 'no-console': 'off' } },
+  { files: ['{bench,scripts}/**', 'server/{cli.js,commands/**}'], rules: { 'no-console': 'off' } },
   ...layers(root),
 ];

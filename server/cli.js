@@ -1,0 +1,15 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import OperatorError from './commands/OperatorError.js';
+import serve from './commands/serve.js';
+import version from './version.js';
+
+program.name('tea-grower').description('The server of the Tea Grower leaf book').version(version);
+program.addCommand(serve);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  program.error(error.message);
+}

@@ -1,0 +1,59 @@
+import { Command, InvalidArgumentError } from 'commander';
+import buildApp from '../buildApp.js';
+import { DEMO_INFO } from '../demo/accounts.js';
+import fillDemo from '../demo/fillDemo.js';
+import { dataOption, openData } from './dataFolder.js';
+import OperatorError from './OperatorError.js';
+
+const parsePort = (text) => {
+  if (!/^\d+$/.test(text) || Number(text) > 65535)
+    throw new InvalidArgumentError('Give a number from 0 to 65535.');
+  return Number(text);
+};
+
+/** Keeps the sample, whose password is public, apart from real records. */
+const prepareData = async (store, demo) => {
+  const { isDemo } = await store.db
+    .selectFrom('installation')
+    .select('isDemo')
+    .executeTakeFirstOrThrow();
+  if (isDemo && !demo)
+    throw new OperatorError(
+      'This folder holds the demo. Add --demo, or choose another with --data.',
+    );
+  if (isDemo || !demo) return;
+  if ((await store.read().findOne('users', {})) || (await store.read().findOne('factories', {}))) {
+    throw new OperatorError(
+      'This folder holds real data, so the demo will not use it. Choose another with --data.',
+    );
+  }
+  await fillDemo(store);
+};
+
+const serve = async (options) => {
+  const { port, host, demo } = options;
+  const store = await openData(options);
+  const app = await buildApp(store, { demo, logger: { level: 'warn' } });
+  app.addHook('onClose', store.close);
+  try {
+    await prepareData(store, demo);
+    const address = await app.listen({ port, host });
+    console.log(`Tea Grower is running. Open ${address}`);
+    if (demo)
+      console.log(
+        `This is a demo. Tap a role to sign in; every password is ${DEMO_INFO.password}.`,
+      );
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => app.close());
+};
+
+export default new Command('serve')
+  .description('run the server and the web app')
+  .option('--port <n>', 'the port to listen on', parsePort, 3000)
+  .option('--host <h>', 'the address to listen on', '127.0.0.1')
+  .addOption(dataOption())
+  .option('--demo', 'use a sample district, in a folder of its own (default: "demo-data")')
+  .action(serve);

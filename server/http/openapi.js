@@ -1,0 +1,74 @@
+import swagger from '@fastify/swagger';
+import * as z from 'zod';
+import { CLIENT_ID } from '../../domain/fields.js';
+import version from '../version.js';
+
+const TEXT = { type: 'string' };
+const object = (properties, required) => ({ type: 'object', properties, required });
+const ERROR = object({ code: TEXT, message: TEXT, field: TEXT }, ['code', 'message']);
+
+const schemaOf = ({ schema, optional }) => {
+  const described = z.toJSONSchema(schema, {
+    target: 'openapi-3.0',
+    io: 'input',
+    unrepresentable: 'any',
+  });
+  return optional ? { ...described, nullable: true } : described;
+};
+
+const propertiesOf = (entries) =>
+  Object.fromEntries(entries.map(([name, type]) => [name, schemaOf(type)]));
+
+const recordSchema = (kind) => object({ id: TEXT, ...propertiesOf(Object.entries(kind.fields)) });
+
+const bodySchema = (fields, op) => {
+  const inputs = Object.entries(fields).filter(
+    ([, type]) => !type.derived && !(op === 'update' && type.fixed),
+  );
+  const required = inputs.filter(
+    ([, type]) => op !== 'update' && !type.optional && type.initial === undefined,
+  );
+  const id = op === 'create' && { id: { ...TEXT, pattern: CLIENT_ID.source } };
+  return object(
+    { ...id, ...propertiesOf(inputs) },
+    required.map(([name]) => name),
+  );
+};
+
+const pageSchema = (kind) =>
+  object({
+    items: { type: 'array', items: recordSchema(kind) },
+    deleted: { type: 'array', items: TEXT },
+    cursor: TEXT,
+    more: { type: 'boolean' },
+  });
+
+const describeRoute = ({ url, route }) => {
+  const { access, summary, input, takes = input, op, returns, lists } = route.config;
+  const answer = (lists && pageSchema(lists)) || (returns && recordSchema(returns)) || object({});
+  const schema = {
+    summary,
+    hide: !summary || access.length === 0,
+    description: `Open to: ${[access].flat().join(', ')}`,
+    tags: [url.split('/')[1]],
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    body: takes && bodySchema(takes, op),
+    querystring: lists && object({ since: TEXT }),
+    response: { '2xx': answer, default: ERROR },
+  };
+  return { url, schema };
+};
+
+/** Serves /openapi.json, made from the routes' own declarations. */
+export default async (app) => {
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Tea Grower', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: describeRoute,
+  });
+  app.get('/openapi.json', { config: { access: 'public', summary: 'This description' } }, () =>
+    app.swagger(),
+  );
+};

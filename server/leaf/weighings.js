@@ -1,0 +1,53 @@
+import Problem from '../../domain/Problem.js';
+import weighings from '../../domain/records/weighings.js';
+import { BUYER_ROLES, OFFICE_ROLES, worksAt } from '../../domain/roles.js';
+import channel from '../store/channel.js';
+import defineResource from '../store/defineResource.js';
+import admitWeighing from './admitWeighing.js';
+import { enterWeighing, reenterWeighing } from './leafEntries.js';
+
+const mayStandAt = (actor, { stage }) => stage === 'farm_gate' || actor.role === 'factory';
+
+export default defineResource(weighings, {
+  audience: ({ growerId, centerId, factoryId, collectorId, check }) => [
+    channel.factoryHistory(factoryId),
+    ...(check
+      ? [channel.user(collectorId)]
+      : [channel.grower(growerId), channel.centerHistory(centerId)]),
+  ],
+  create: {
+    roles: BUYER_ROLES,
+    allow: ({ actor, record }) => mayStandAt(actor, record),
+    prepare: admitWeighing,
+    after: ({ tx, record }) => enterWeighing(tx, record),
+  },
+  actions: {
+    void: {
+      roles: BUYER_ROLES,
+      once: true,
+      audited: true,
+      // A collector who was reassigned while offline no longer sees what they voided.
+      reaches: (weighing, actor) => weighing.weigherId === actor.id && actor.role === 'collector',
+      allow: ({ actor, before }) => !before.check || actor.role === 'factory',
+      prepare: ({ actor, before, refs: { growerId: grower } }) => {
+        const isAnother = grower && grower.id !== before.growerId;
+        if (isAnother && !worksAt(actor, { id: grower.centerId, factoryId: grower.factoryId })) {
+          throw new Problem('grower_not_yours', { field: 'growerId' });
+        }
+      },
+      after: async ({ tx, record, spawned }) => {
+        await reenterWeighing(tx, record);
+        if (spawned) enterWeighing(tx, spawned);
+      },
+    },
+    accept: {
+      roles: OFFICE_ROLES,
+      once: true,
+      audited: true,
+      // A dealer does not vouch for their own weighing.
+      allow: ({ actor, before }) =>
+        actor.role === 'factory' || (!before.check && before.weigherId !== actor.id),
+      after: ({ tx, record }) => reenterWeighing(tx, record),
+    },
+  },
+});

@@ -1,0 +1,42 @@
+import Problem from '../../domain/Problem.js';
+import { fingerprintOf, performChange } from './performChange.js';
+
+// These can pass later, once another phone has sent the record that is missing.
+const PASSING_REFUSALS = ['not_found', 'reference_unknown'];
+
+/**
+ * Makes a change that has a `key` at most once: a repeat gets the first outcome again, whatever has
+ * happened to the record since. A queued change's refusal is kept too, or a late retry could
+ * overtake the changes that followed it.
+ */
+export default async (tx, actor, change, delivery) => {
+  if (!change.key) return performChange(tx, actor, change, delivery);
+
+  const outcome = {
+    userId: actor.id,
+    key: change.key,
+    fingerprint: fingerprintOf(tx.resources[change.kind], change),
+  };
+  const earlier = await tx.db
+    .selectFrom('outcomes')
+    .selectAll()
+    .where((eb) => eb.and({ userId: actor.id, key: change.key }))
+    .executeTakeFirst();
+  if (earlier) {
+    if (earlier.fingerprint !== outcome.fingerprint) throw new Problem('id_conflict');
+    if (!earlier.refusal) return false;
+    const { code, field, params } = JSON.parse(earlier.refusal);
+    throw new Problem(code, { field, ...params });
+  }
+
+  try {
+    const changed = await performChange(tx, actor, change, delivery);
+    tx.append('outcomes', { ...outcome, refusal: null });
+    return changed;
+  } catch (error) {
+    if (error instanceof Problem && !PASSING_REFUSALS.includes(error.code)) {
+      error.outcome = { ...outcome, refusal: JSON.stringify(error) };
+    }
+    throw error;
+  }
+};

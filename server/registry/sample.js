@@ -1,0 +1,37 @@
+const NEIGHBOURS = [
+  'Kamala Herath',
+  'පියදාස ගුණවර්ධන',
+  'முத்துலட்சுமி ராமன்',
+  'Chandra Weerasinghe',
+  'සෝමාවතී මැණිකේ',
+  'சிவகுமார் பெருமாள்',
+  'Ajith Rathnayake',
+];
+
+const bookNo = (number) => String(number).padStart(4, '0');
+
+export default async ({ tx, users, centers, create }) => {
+  const place = (account, { id: centerId, factoryId, dealerId }) =>
+    tx.update('growers', users[account].growerId, {
+      centerId,
+      factoryId,
+      dealerId,
+      leafBookNo: bookNo(101),
+    });
+
+  const growers = {
+    main: await place('grower', centers.main),
+    b: await place('growerB', centers.b),
+    neighbours: [],
+  };
+  for (const [index, name] of NEIGHBOURS.entries()) {
+    const grower = { name, centerId: centers.main.id, leafBookNo: bookNo(102 + index) };
+    growers.neighbours.push(await create('dealer', 'growers', grower));
+  }
+  await create('factory', 'growers', {
+    name: 'Padma Kumari',
+    centerId: centers.other.id,
+    leafBookNo: bookNo(201),
+  });
+  return { growers };
+};

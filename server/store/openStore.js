@@ -1,0 +1,47 @@
+import connect from '../db/connect.js';
+import migrate from '../db/migrate.js';
+import { beginEpoch } from './history.js';
+import Reader from './Reader.js';
+import Transaction from './Transaction.js';
+
+/** Opens the database (see db/connect.js for `location`), and brings its tables up to date. */
+export default async (location, resources) => {
+  const db = connect(location);
+
+  /**
+   * Runs `work(tx)` in one transaction, and answers only after the commit. Writers take turns on
+   * the installation's row, so each sees all earlier work, and `seq` follows commit order on both
+   * databases and across processes. Inside, read through `tx` alone, and do nothing slow.
+   */
+  const write = (work) =>
+    db.transaction().execute(async (trx) => {
+      const { seq } = await trx
+        .updateTable('installation')
+        .set({ id: 1 })
+        .returning('seq')
+        .executeTakeFirstOrThrow();
+      const tx = new Transaction(trx, resources, seq);
+      const result = await work(tx);
+      await tx.flush();
+      if (tx.seq !== seq) await trx.updateTable('installation').set({ seq: tx.seq }).execute();
+      return result;
+    });
+
+  try {
+    await migrate(db);
+    await write(beginEpoch);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  const { secret } = await db.selectFrom('installation').select('secret').executeTakeFirstOrThrow();
+
+  return {
+    db,
+    resources,
+    secret,
+    write,
+    read: () => new Reader(db, resources),
+    close: () => db.destroy(),
+  };
+};

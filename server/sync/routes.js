@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import { count, field, flag } from '../../domain/fields.js';
+import { MAX_BATCH, MAX_PAGE, unpackChanges } from '../../domain/wire.js';
+import exchange from './exchange.js';
+
+const run = z.object(
+  {
+    count: z.int('bad_request').min(1, 'bad_request').max(MAX_BATCH, 'too_big'),
+    same: z.record(z.string(), z.unknown(), 'bad_request'),
+    each: z.record(z.string(), z.array(z.unknown(), 'bad_request'), 'bad_request'),
+  },
+  'bad_request',
+);
+
+const input = {
+  clock: field('integer', z.number('bad_request')),
+  cursor: field('text', z.string('bad_request'), { optional: true }),
+  limit: count({ min: 1, max: MAX_PAGE, initial: 1000 }),
+  count: flag(),
+  resent: flag(),
+  changes: field('json', z.array(run, 'bad_request'), { initial: [] }),
+};
+
+export default async (app) => {
+  const config = { access: 'account', input, summary: 'Send queued changes and fetch what is new' };
+  app.post('/sync', { config }, (request) => {
+    const changes = unpackChanges(request.input.changes);
+    return exchange(app.store, request.actor, { ...request.input, changes }, request.log);
+  });
+};
