@@ -91,6 +91,7 @@ const isPlausibleDay = (value) => value >= EARLIEST_DAY && value <= LATEST_DAY;
 /** A day as YYYY-MM-DD. It may not be after today unless `future` is set. */
 export const day = ({ future = false, ...options } = {}) =>
   field('text', z.iso.date('date_invalid').refine(isPlausibleDay, 'date_invalid'), {
+    future,
     problemAt: (value, now) => (!future && value > dayOf(now) ? 'date_in_future' : null),
     ...options,
   });

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useT } from '../../i18n';
+import Button from '../Button';
+import RecordPicker, { nameOf } from '../RecordPicker';
+import PickerButton from './PickerButton';
+import useField from './useField';
+
+/** The id of one of many `records`, found by searching. */
+const RecordField = ({ name, records, titleOf = nameOf, subtitleOf, search, emptyHint, ...frame }) => {
+  const t = useT();
+  const { value, onChange, type, error } = useField(name);
+  const [open, setOpen] = useState(false);
+  const chosen = value && records.find(({ id }) => id === value);
+  const choose = (id) => {
+    onChange(id);
+    setOpen(false);
+  };
+  return (
+    <>
+      <PickerButton
+        text={chosen && titleOf(chosen)}
+        icon='magnify'
+        error={error}
+        onPress={() => setOpen(true)}
+        {...frame}
+      />
+      {open && (
+        <RecordPicker
+          {...{ records, titleOf, subtitleOf, search, emptyHint }}
+          title={frame.label}
+          onPick={({ id }) => choose(id)}
+          onClose={() => setOpen(false)}
+          footer={
+            Boolean(type.optional && value) && (
+              <Button variant='outlined' label={t('shared.form.none')} onPress={() => choose(null)} />
+            )
+          }
+        />
+      )}
+    </>
+  );
+};
+
+export default RecordField;

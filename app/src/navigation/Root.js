@@ -1,0 +1,58 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { DeclaredContext } from '../components/declared';
+import { useT } from '../i18n';
+import { useAccount } from '../redux/hooks';
+import theme from '../themes';
+import declarationsFor, { audienceOf } from './declarationsFor';
+import firstScreenOf from './firstScreenOf';
+import linkingFor from './linkingFor';
+import RoleTabs from './RoleTabs';
+import ScreenBoundary from './ScreenBoundary';
+import TABS from './tabs';
+
+const { Navigator, Screen } = createStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: theme.colors.ground },
+};
+
+// A card that fills the window scrolls inside itself, and so keeps its footer in view in a browser.
+const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+
+/** One stack of every screen that this account may open. A task covers the tabs. */
+const Root = () => {
+  const t = useT();
+  const account = useAccount();
+  const declared = useMemo(() => declarationsFor(account), [account]);
+  const { screens } = declared;
+  const audience = audienceOf(account);
+  const first = firstScreenOf(account);
+  const linking = useMemo(
+    () => linkingFor({ first, screens, tabs: TABS[audience] ?? [] }),
+    [first, screens, audience],
+  );
+  const stacked = Object.entries(screens).filter(([name]) => name !== 'Home');
+  return (
+    <DeclaredContext.Provider value={declared}>
+      <NavigationContainer
+        theme={NAVIGATION_THEME}
+        linking={linking}
+        documentTitle={{ formatter: () => t('common.appName') }}
+      >
+        <Navigator initialRouteName={first} screenOptions={OPTIONS} screenLayout={guarded}>
+          {first === 'Tabs' && <Screen name='Tabs' navigationKey={account.id} component={RoleTabs} />}
+          {stacked.map(([name, { component }]) => (
+            <Screen key={name} name={name} navigationKey={`${audience} ${account?.id}`} component={component} />
+          ))}
+        </Navigator>
+      </NavigationContainer>
+    </DeclaredContext.Provider>
+  );
+};
+
+export default Root;

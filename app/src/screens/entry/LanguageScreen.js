@@ -1,0 +1,43 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Column from '../../components/Column';
+import Hatch from '../../components/Hatch';
+import LanguageChoices from '../../components/LanguageChoices';
+import Text from '../../components/Text';
+import Wordmark from '../../components/Wordmark';
+import { LANGUAGE_NAMES, translatorFor } from '../../i18n';
+import { useSession } from '../../redux/session';
+import theme from '../../themes';
+
+const { colors, space } = theme;
+
+/** The first screen of a fresh install. It speaks all three languages, as none is known yet. */
+const LanguageScreen = () => {
+  const { setLanguage } = useSession();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView testID='screen-Language' contentContainerStyle={{ paddingBottom: bottom }}>
+      <View style={[styles.band, { paddingTop: top + space.xxl }]}>
+        <Wordmark />
+      </View>
+      <Hatch />
+      <Column style={styles.content}>
+        <View>
+          {Object.keys(LANGUAGE_NAMES).map((language) => (
+            <Text key={language} lang={language} color='muted' align='center'>
+              {translatorFor(language)('entry.chooseLanguage')}
+            </Text>
+          ))}
+        </View>
+        <LanguageChoices onChoose={setLanguage} />
+      </Column>
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  band: { alignItems: 'center', padding: space.xxl, backgroundColor: colors.band },
+  content: { gap: space.xl, padding: space.xl },
+});
+
+export default LanguageScreen;

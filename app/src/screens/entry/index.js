@@ -1,0 +1,7 @@
+import SignInScreen from './SignInScreen';
+
+export default {
+  screens: {
+    SignIn: { component: SignInScreen, who: ['signedOut'] },
+  },
+};

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import Avatar from '../../components/Avatar';
+import { useDeclared } from '../../components/declared';
+import Icon from '../../components/Icon';
+import Screen from '../../components/Screen';
+import Slot from '../../components/Slot';
+import Text from '../../components/Text';
+import Tiles from '../../components/Tiles';
+import Touchable from '../../components/Touchable';
+import { useT } from '../../i18n';
+import { useAccount, useSyncStatus } from '../../redux/hooks';
+import theme from '../../themes';
+
+const Connection = () => {
+  const t = useT();
+  const { online } = useSyncStatus();
+  const color = online ? 'good' : 'waiting';
+  return (
+    <View role='status' style={styles.connection}>
+      <Icon name={online ? 'access-point' : 'access-point-off'} color={color} />
+      <Text color={color} style={styles.state}>
+        {t(online ? 'home.online' : 'home.offline')}
+      </Text>
+    </View>
+  );
+};
+
+/** Every role's home, made of the sections and tiles that the areas declare for it. */
+const HomeScreen = ({ navigation }) => {
+  const t = useT();
+  const { name, role } = useAccount();
+  const { tiles } = useDeclared();
+  return (
+    <Screen
+      leading={<Connection />}
+      actions={
+        <Touchable
+          label={t('home.profile')}
+          onPress={() => navigation.navigate('Profile')}
+          style={styles.profile}
+        >
+          <Avatar name={name} size={36} />
+        </Touchable>
+      }
+      band={
+        <>
+          <View>
+            <Text variant='title' role='heading' aria-level={1}>
+              {name}
+            </Text>
+            <Text variant='small'>{t.role(role)}</Text>
+          </View>
+          <Slot name='band' />
+        </>
+      }
+    >
+      <Slot name='body' />
+      <Tiles
+        tiles={tiles.map(({ key, label, icon, screen, params, useCount }) => ({
+          key,
+          icon,
+          useCount,
+          label: t(label),
+          onPress: () => navigation.navigate(screen, params),
+        }))}
+      />
+      <Slot name='foot' />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  connection: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
+  state: { flexShrink: 1 },
+  profile: { alignItems: 'center', justifyContent: 'center' },
+});
+
+export default HomeScreen;

@@ -1,0 +1,3 @@
+// Every area's declarations. docs/interface.md says what one holds.
+export { default as entry } from './entry';
+export { default as home } from './home';
