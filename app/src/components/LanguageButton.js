@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { LANGUAGE_NAMES, translatorFor, useT } from '../i18n';
-import { useSession } from '../redux/session';
+import { useLanguage } from '../redux/session';
 import IconButton from './IconButton';
 import LanguageChoices from './LanguageChoices';
 import Row from './Row';
@@ -10,7 +10,7 @@ import toast from './toast';
 /** Changes the language at once, without leaving the screen. An icon, or with `asRow` a list row. */
 const LanguageButton = ({ asRow, ...props }) => {
   const t = useT();
-  const { setLanguage } = useSession();
+  const [, setLanguage] = useLanguage();
   const [open, setOpen] = useState(false);
   const opener = { icon: 'translate', testID: 'language', onPress: () => setOpen(true), ...props };
   const choose = (language) => {

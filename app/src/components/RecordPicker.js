@@ -38,7 +38,11 @@ const RecordPicker = ({
         records={search && query.trim() ? search(query) : find(query)}
         emptyHint={records.length > 0 ? t('shared.list.noMatch') : noneHint}
         renderRow={(record) => (
-          <Row title={titleOf(record)} subtitle={subtitleOf?.(record)} onPress={() => onPick(record)} />
+          <Row
+            title={titleOf(record)}
+            subtitle={subtitleOf?.(record)}
+            onPress={() => onPick(record)}
+          />
         )}
       />
     </Sheet>

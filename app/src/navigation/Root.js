@@ -45,9 +45,16 @@ const Root = () => {
         documentTitle={{ formatter: () => t('common.appName') }}
       >
         <Navigator initialRouteName={first} screenOptions={OPTIONS} screenLayout={guarded}>
-          {first === 'Tabs' && <Screen name='Tabs' navigationKey={account.id} component={RoleTabs} />}
+          {first === 'Tabs' && (
+            <Screen name='Tabs' navigationKey={account.id} component={RoleTabs} />
+          )}
           {stacked.map(([name, { component }]) => (
-            <Screen key={name} name={name} navigationKey={`${audience} ${account?.id}`} component={component} />
+            <Screen
+              key={name}
+              name={name}
+              navigationKey={`${audience} ${account?.id}`}
+              component={component}
+            />
           ))}
         </Navigator>
       </NavigationContainer>

@@ -11,7 +11,7 @@ import Root from './Root';
 
 /** What surrounds every screen: the language, the demo's mark, room for the keyboard and overlays. */
 const Shell = () => {
-  const chosen = useLanguage();
+  const [chosen] = useLanguage();
   const language = chosen ?? 'en';
   const t = translatorFor(language);
   const isDemo = Boolean(useServerInfo()?.demo);

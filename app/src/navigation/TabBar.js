@@ -23,7 +23,12 @@ const Tab = ({ name, chosen, onPress }) => {
         <Icon name={TAB_ICONS[name]} color={color} />
         <CountBadge count={useCount()} style={styles.count} />
       </View>
-      <Text variant='fixed' color={color} align='center' style={[styles.label, chosen && styles.bold]}>
+      <Text
+        variant='fixed'
+        color={color}
+        align='center'
+        style={[styles.label, chosen && styles.bold]}
+      >
         {t(`home.tabs.${name}`)}
       </Text>
     </Touchable>
@@ -35,7 +40,12 @@ const TabBar = ({ state, navigation, insets }) => (
   <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
     <Column role='tablist' style={styles.tabs}>
       {state.routes.map(({ key, name }, index) => (
-        <Tab key={key} name={name} chosen={index === state.index} onPress={() => navigation.navigate(name)} />
+        <Tab
+          key={key}
+          name={name}
+          chosen={index === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
       ))}
     </Column>
   </View>

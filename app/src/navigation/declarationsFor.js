@@ -25,7 +25,9 @@ export default (account) => {
   );
   const gather = (list) =>
     Object.entries(areas)
-      .flatMap(([name, area]) => (area[list] ?? []).map((item, index) => ({ ...item, key: `${name}${index}` })))
+      .flatMap(([name, area]) =>
+        (area[list] ?? []).map((item, index) => ({ ...item, key: `${name}${index}` })),
+      )
       .filter(({ who, screen }) => (!who || admits(who, account)) && (!screen || screens[screen]))
       .sort(byOrder);
   return {

@@ -7,7 +7,17 @@ import FieldMessage from './FieldMessage';
 const { colors, radius, sizes, space } = theme;
 
 /** A field's outline, with its label notched into it. The label is in the flow, so it can wrap. */
-const FieldFrame = ({ label, optional, error, hint, focused, readOnly, messageId, style, children }) => {
+const FieldFrame = ({
+  label,
+  optional,
+  error,
+  hint,
+  focused,
+  readOnly,
+  messageId,
+  style,
+  children,
+}) => {
   const t = useT();
   return (
     <View style={style}>

@@ -9,7 +9,11 @@ const FieldMessage = ({ error, hint, id }) => {
   return (
     <View id={id} role={error ? 'alert' : undefined} style={styles.message}>
       {error ? <Icon name='alert-circle' color='error' size={20} style={styles.icon} /> : null}
-      <Text variant={error ? 'body' : 'small'} color={error ? 'error' : 'muted'} style={styles.text}>
+      <Text
+        variant={error ? 'body' : 'small'}
+        color={error ? 'error' : 'muted'}
+        style={styles.text}
+      >
         {error || hint}
       </Text>
     </View>

@@ -9,7 +9,15 @@ import useLeaveGuard from './useLeaveGuard';
  * A screen holding one form, with its button pinned at the bottom and `footer` under that. It asks
  * before typed text is left behind, unless `guarded` is false. Other props go to Screen.
  */
-const FormScreen = ({ form, submitLabel, readOnly, guarded = true, actions, footer, ...screen }) => {
+const FormScreen = ({
+  form,
+  submitLabel,
+  readOnly,
+  guarded = true,
+  actions,
+  footer,
+  ...screen
+}) => {
   const { isDirty } = useFormState({ control: form.control });
   useLeaveGuard(guarded && isDirty, form.working);
   return (

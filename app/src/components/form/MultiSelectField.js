@@ -16,10 +16,17 @@ const MultiSelectField = ({ name, labelOf, options: given, emptyHint, ...frame }
   const close = () => setOpen(false);
   const options = given ?? optionsOf(type, labelOf);
   const chosen = value ?? [];
-  const labels = options.filter((option) => chosen.includes(option.value)).map(({ label }) => label);
+  const labels = options
+    .filter((option) => chosen.includes(option.value))
+    .map(({ label }) => label);
   return (
     <>
-      <PickerButton text={labels.join(', ')} error={error} onPress={() => setOpen(true)} {...frame} />
+      <PickerButton
+        text={labels.join(', ')}
+        error={error}
+        onPress={() => setOpen(true)}
+        {...frame}
+      />
       <Sheet
         visible={open}
         title={frame.label}

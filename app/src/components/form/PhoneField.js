@@ -4,7 +4,13 @@ import TextField from './TextField';
 const PhoneField = (props) => {
   const t = useT();
   return (
-    <TextField name='phone' label={t('common.phone')} inputMode='tel' autoComplete='tel' {...props} />
+    <TextField
+      name='phone'
+      label={t('common.phone')}
+      inputMode='tel'
+      autoComplete='tel'
+      {...props}
+    />
   );
 };
 

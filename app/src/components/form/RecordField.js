@@ -6,7 +6,15 @@ import PickerButton from './PickerButton';
 import useField from './useField';
 
 /** The id of one of many `records`, found by searching. */
-const RecordField = ({ name, records, titleOf = nameOf, subtitleOf, search, emptyHint, ...frame }) => {
+const RecordField = ({
+  name,
+  records,
+  titleOf = nameOf,
+  subtitleOf,
+  search,
+  emptyHint,
+  ...frame
+}) => {
   const t = useT();
   const { value, onChange, type, error } = useField(name);
   const [open, setOpen] = useState(false);
@@ -32,7 +40,11 @@ const RecordField = ({ name, records, titleOf = nameOf, subtitleOf, search, empt
           onClose={() => setOpen(false)}
           footer={
             Boolean(type.optional && value) && (
-              <Button variant='outlined' label={t('shared.form.none')} onPress={() => choose(null)} />
+              <Button
+                variant='outlined'
+                label={t('shared.form.none')}
+                onPress={() => choose(null)}
+              />
             )
           }
         />

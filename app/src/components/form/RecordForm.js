@@ -13,9 +13,21 @@ import FormScreen from './FormScreen';
 import useDomainForm from './useDomainForm';
 
 const editableOf = (fields, record) =>
-  Object.fromEntries(Object.entries(record).filter(([name]) => fields[name] && !fields[name].derived));
+  Object.fromEntries(
+    Object.entries(record).filter(([name]) => fields[name] && !fields[name].derived),
+  );
 
-const Editor = ({ kind, record, initial, prepare, onSaved, onDeleted, deletable, children, ...screen }) => {
+const Editor = ({
+  kind,
+  record,
+  initial,
+  prepare,
+  onSaved,
+  onDeleted,
+  deletable,
+  children,
+  ...screen
+}) => {
   const t = useT();
   const navigation = useNavigation();
   const changes = useChanges();
@@ -65,10 +77,17 @@ const Editor = ({ kind, record, initial, prepare, onSaved, onDeleted, deletable,
 
   return (
     <FormScreen form={form} {...screen}>
-      {refusal && <Notice tone='error' title={t.problem(refusal)} message={t('shared.form.refused')} />}
+      {refusal && (
+        <Notice tone='error' title={t.problem(refusal)} message={t('shared.form.refused')} />
+      )}
       {typeof children === 'function' ? children({ form, record }) : children}
       {record && deletable && !screen.readOnly && (
-        <Button variant='danger' icon='trash-can-outline' label={t('common.delete')} onPress={remove} />
+        <Button
+          variant='danger'
+          icon='trash-can-outline'
+          label={t('common.delete')}
+          onPress={remove}
+        />
       )}
     </FormScreen>
   );

@@ -6,14 +6,14 @@ import LanguageChoices from '../../components/LanguageChoices';
 import Text from '../../components/Text';
 import Wordmark from '../../components/Wordmark';
 import { LANGUAGE_NAMES, translatorFor } from '../../i18n';
-import { useSession } from '../../redux/session';
+import { useLanguage } from '../../redux/session';
 import theme from '../../themes';
 
 const { colors, space } = theme;
 
 /** The first screen of a fresh install. It speaks all three languages, as none is known yet. */
 const LanguageScreen = () => {
-  const { setLanguage } = useSession();
+  const [, setLanguage] = useLanguage();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <ScrollView testID='screen-Language' contentContainerStyle={{ paddingBottom: bottom }}>

@@ -5,4 +5,5 @@ export default {
   tryDemo: 'Try the demo as',
   server: 'Server address',
   serverHint: 'Your factory gives you this address.',
+  sessionEnded: 'You were signed out. Sign in again; nothing you saved is lost.',
 };
