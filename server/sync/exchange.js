@@ -88,6 +88,7 @@ export default async (store, sender, request, log) => {
     deleted: byKind([...saved.gone, ...page.gone], locate),
     cursor: cursor === request.cursor ? undefined : cursor,
     more: page.more || undefined,
+    suspended: actor.status !== 'active' || undefined,
     left: request.count && page.more ? await countUnread(store.db, actor, page.cursor) : undefined,
   };
 };

@@ -4,3 +4,4 @@ export { default as districts } from './districts';
 export { default as entry } from './entry';
 export { default as home } from './home';
 export { default as shared } from './shared';
+export { default as sync } from './sync';
