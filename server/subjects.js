@@ -1,10 +1,11 @@
 import accounts from './accounts/index.js';
 import centers from './centers/index.js';
+import lands from './lands/index.js';
 import leaf from './leaf/index.js';
 import registry from './registry/index.js';
 
 /** Each subject gives its `resources`, and any `routes` of its own and `sample` records for the demo. */
-export const subjects = [accounts, centers, registry, leaf];
+export const subjects = [accounts, centers, registry, leaf, lands];
 
 export const resources = Object.fromEntries(
   subjects

@@ -1,6 +1,8 @@
 import accounts from './accounts.js';
 import device from './device.js';
 import input from './input.js';
+import inspections from './inspections.js';
+import lands from './lands.js';
 import leaf from './leaf.js';
 import link from './link.js';
 import protocol from './protocol.js';
@@ -11,6 +13,8 @@ export default {
   ...accounts,
   ...device,
   ...input,
+  ...inspections,
+  ...lands,
   ...leaf,
   ...link,
   ...protocol,

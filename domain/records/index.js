@@ -1,6 +1,7 @@
 import centers from './centers.js';
 import factories from './factories.js';
 import growers from './growers.js';
+import lands from './lands.js';
 import leafEntries from './leafEntries.js';
 import users from './users.js';
 import weighings from './weighings.js';
@@ -10,6 +11,7 @@ export default {
   centers,
   factories,
   growers,
+  lands,
   leafEntries,
   users,
   weighings,

@@ -1,0 +1,4 @@
+import lands from './lands.js';
+import sample from './sample.js';
+
+export default { resources: [lands], sample };
