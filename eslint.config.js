@@ -10,7 +10,7 @@ const root = fromRoot();
 const compat = new FlatCompat({ baseDirectory: root });
 
 const APP = ['app/{App,index}.js', 'app/src/**', 'app/web/*.js'];
-const APP_IN_NODE = ['app/src/{api,sync}/**'];
+const APP_IN_NODE = ['app/src/{api,sync}/**', 'app/__tests__/support/serverProcess.js'];
 const JEST = ['app/__tests__/**'];
 const TOOLS_AND_TESTS = [
   '**/{test,__tests__}/**',

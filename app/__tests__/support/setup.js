@@ -17,3 +17,12 @@ beforeEach(() => {
   camera.setPermission('authorized');
   network.setOnline(true);
 });
+
+const logged = jest.spyOn(console, 'error');
+
+// React reports missing keys and render loops this way. A test that expects one clears the spy.
+afterEach(() => {
+  const errors = logged.mock.calls.map(([message]) => String(message));
+  logged.mockClear();
+  expect(errors).toEqual([]);
+});

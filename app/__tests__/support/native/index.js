@@ -1,7 +1,6 @@
 /* Stands in for the phone below the libraries, so that their own JavaScript runs in tests. */
 import { NativeModules, Platform } from 'react-native';
 import { camera as mockCamera } from './camera';
-import { config } from './config';
 import { location } from './location';
 import { network } from './network';
 import { nfc } from './nfc';
@@ -15,7 +14,7 @@ Object.assign(NativeModules, {
   RNCGeolocation: location.nativeModule,
   RNShare: printer.shareModule,
   RNAsyncStorage: storage.nativeModule,
-  RNCConfigModule: config.nativeModule,
+  RNCConfigModule: { getConfig: () => ({ config: {} }) },
   RNCNetInfo: network.netInfoModule,
 });
 
@@ -38,3 +37,6 @@ Platform.OS = 'ios';
 delete global.structuredClone;
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
+
+// React Navigation's stack still uses InteractionManager, which warns in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
