@@ -7,6 +7,7 @@ import leaf from './leaf.js';
 import link from './link.js';
 import protocol from './protocol.js';
 import registry from './registry.js';
+import requests from './requests.js';
 
 /** Every problem code, with its HTTP status and its sentence in each language. */
 export default {
@@ -19,4 +20,5 @@ export default {
   ...link,
   ...protocol,
   ...registry,
+  ...requests,
 };

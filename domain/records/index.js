@@ -1,18 +1,30 @@
+import availability from './availability.js';
+import businesses from './businesses.js';
 import centers from './centers.js';
 import factories from './factories.js';
 import growers from './growers.js';
 import lands from './lands.js';
 import leafEntries from './leafEntries.js';
+import ratings from './ratings.js';
+import requests from './requests.js';
+import routes from './routes.js';
+import services from './services.js';
 import users from './users.js';
 import weighings from './weighings.js';
 
 /** Every kind of record, by name. docs/architecture.md says what a declaration holds. */
 export default {
+  availability,
+  businesses,
   centers,
   factories,
   growers,
   lands,
   leafEntries,
+  ratings,
+  requests,
+  routes,
+  services,
   users,
   weighings,
 };

@@ -1,6 +1,7 @@
 import Problem from '../../domain/Problem.js';
 import weighings from '../../domain/records/weighings.js';
 import { BUYER_ROLES, OFFICE_ROLES, worksAt } from '../../domain/roles.js';
+import completeCollections from '../requests/completeCollections.js';
 import channel from '../store/channel.js';
 import defineResource from '../store/defineResource.js';
 import admitWeighing from './admitWeighing.js';
@@ -19,7 +20,10 @@ export default defineResource(weighings, {
     roles: BUYER_ROLES,
     allow: ({ actor, record }) => mayStandAt(actor, record),
     prepare: admitWeighing,
-    after: ({ tx, record }) => enterWeighing(tx, record),
+    after: async ({ tx, actor, record }) => {
+      enterWeighing(tx, record);
+      await completeCollections(tx, actor, record);
+    },
   },
   actions: {
     void: {
