@@ -5,10 +5,10 @@ import Avatar from './Avatar';
 import Text from './Text';
 
 /** What stands in for missing content: a one-line hint, or a spinner while `loading`. */
-const Empty = ({ hint, icon = 'leaf', loading, children }) => {
+const Empty = ({ hint, icon = 'leaf', loading, testID, children }) => {
   const t = useT();
   return (
-    <View style={styles.empty} aria-busy={Boolean(loading)}>
+    <View testID={testID} style={styles.empty} aria-busy={Boolean(loading)}>
       {loading ? (
         <ActivityIndicator size='large' color={theme.colors.ink} aria-hidden />
       ) : (

@@ -5,7 +5,17 @@ import Touchable from './Touchable';
 import usePress from './usePress';
 
 /** An icon to tap. `label` is what a screen reader says; `count` adds a badge. */
-const IconButton = ({ icon, label, onPress, color, count, disabled, style, ...props }) => {
+const IconButton = ({
+  icon,
+  label,
+  onPress,
+  color,
+  size = 26,
+  count,
+  disabled,
+  style,
+  ...props
+}) => {
   const [press] = usePress(onPress);
   return (
     <Touchable
@@ -15,7 +25,7 @@ const IconButton = ({ icon, label, onPress, color, count, disabled, style, ...pr
       style={[styles.button, disabled && styles.disabled, style]}
       {...props}
     >
-      <Icon name={icon} color={color} size={26} />
+      <Icon name={icon} color={color} size={size} />
       <CountBadge count={count} style={styles.count} />
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import theme from '../themes';
 import Button from './Button';
 import Empty from './Empty';
+import scrolling from './scrolling';
 import Text from './Text';
 
 const { colors, space } = theme;
@@ -74,7 +75,7 @@ const List = ({
         keyExtractor={(item) => (isSection(item) ? `section ${item.sectionKey}` : keyOf(item))}
         getItemType={(item) => (isSection(item) ? 'section' : 'row')}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
-        keyboardShouldPersistTaps='handled'
+        {...scrolling}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={<Empty loading={loading} hint={emptyHint} icon={emptyIcon} />}
         ListFooterComponent={add ? <View style={{ height: addHeight + space.xxl }} /> : null}

@@ -7,7 +7,12 @@ const MissingRecord = ({ title, loading }) => {
   const t = useT();
   return (
     <Screen title={title}>
-      <Empty loading={loading} icon='file-question-outline' hint={t('shared.gone')} />
+      <Empty
+        testID='no-content'
+        loading={loading}
+        icon='file-question-outline'
+        hint={t('shared.gone')}
+      />
     </Screen>
   );
 };

@@ -7,6 +7,7 @@ import Column from './Column';
 import { TabContext } from './declared';
 import Hatch from './Hatch';
 import Header from './Header';
+import scrolling from './scrolling';
 
 const { colors, space } = theme;
 
@@ -46,11 +47,7 @@ const Screen = ({
         </Column>
       </View>
       {scroll ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps='handled'
-          contentContainerStyle={styles.grow}
-        >
+        <ScrollView ref={scrollRef} {...scrolling} contentContainerStyle={styles.grow}>
           {band && (
             <View style={styles.blue}>
               <Column wide={wide} style={styles.onBand}>

@@ -5,6 +5,7 @@ import theme from '../themes';
 import Column from './Column';
 import Heading from './Heading';
 import IconButton from './IconButton';
+import scrolling from './scrolling';
 
 const { colors, space } = theme;
 
@@ -34,7 +35,7 @@ const Sheet = ({ visible = true, title, onClose, footer, scroll = true, children
             <IconButton icon='close' label={t('common.close')} onPress={onClose} />
           </View>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={styles.content}>
+            <ScrollView {...scrolling} contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           ) : (

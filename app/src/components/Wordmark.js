@@ -23,8 +23,8 @@ const Wordmark = ({ size = 56 }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
-  name: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.space.md },
+  name: { flexGrow: 1, flexBasis: theme.withText(200), maxWidth: '100%' },
 });
 
 export default Wordmark;

@@ -8,7 +8,7 @@ const Crashed = ({ onRetry }) => {
   const t = useT();
   return (
     <Screen title={t('common.appName')}>
-      <Empty icon='alert-circle-outline' hint={t('shared.crashed')}>
+      <Empty testID='no-content' icon='alert-circle-outline' hint={t('shared.crashed')}>
         <Button variant='outlined' label={t('common.retry')} onPress={onRetry} />
       </Empty>
     </Screen>

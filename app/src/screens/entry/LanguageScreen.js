@@ -18,13 +18,15 @@ const LanguageScreen = () => {
   return (
     <ScrollView testID='screen-Language' contentContainerStyle={{ paddingBottom: bottom }}>
       <View style={[styles.band, { paddingTop: top + space.xxl }]}>
-        <Wordmark />
+        <Column style={styles.wordmark}>
+          <Wordmark />
+        </Column>
       </View>
       <Hatch />
       <Column style={styles.content}>
         <View>
           {Object.keys(LANGUAGE_NAMES).map((language) => (
-            <Text key={language} lang={language} color='muted' align='center'>
+            <Text key={language} lang={language} color='muted'>
               {translatorFor(language)('entry.chooseLanguage')}
             </Text>
           ))}
@@ -36,7 +38,8 @@ const LanguageScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  band: { alignItems: 'center', padding: space.xxl, backgroundColor: colors.band },
+  band: { paddingBottom: space.xxl, backgroundColor: colors.band },
+  wordmark: { paddingHorizontal: space.xl },
   content: { gap: space.xl, padding: space.xl },
 });
 

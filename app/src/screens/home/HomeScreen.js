@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import Avatar from '../../components/Avatar';
 import { useDeclared } from '../../components/declared';
 import Icon from '../../components/Icon';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import Slot from '../../components/Slot';
 import Text from '../../components/Text';
 import Tiles from '../../components/Tiles';
-import Touchable from '../../components/Touchable';
 import { useT } from '../../i18n';
 import { useAccount, useSyncStatus } from '../../redux/hooks';
 import theme from '../../themes';
@@ -34,13 +33,12 @@ const HomeScreen = ({ navigation }) => {
     <Screen
       leading={<Connection />}
       actions={
-        <Touchable
+        <IconButton
+          icon='account-circle'
+          size={36}
           label={t('home.profile')}
           onPress={() => navigation.navigate('Profile')}
-          style={styles.profile}
-        >
-          <Avatar name={name} size={36} />
-        </Touchable>
+        />
       }
       band={
         <>
@@ -72,7 +70,6 @@ const HomeScreen = ({ navigation }) => {
 const styles = StyleSheet.create({
   connection: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
   state: { flexShrink: 1 },
-  profile: { alignItems: 'center', justifyContent: 'center' },
 });
 
 export default HomeScreen;

@@ -1,0 +1,26 @@
+import axe from 'axe-core';
+import inspectPage from './inspectPage.js';
+import wordingFaults from './wordingFaults.js';
+
+const accessFaults = async (page) => {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ resultTypes: ['violations'], preload: false }),
+  );
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .map(
+      ({ id, help, nodes }) =>
+        `${id}: ${help}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`,
+    );
+};
+
+/** Everything wrong with what a page shows now. `typed` is the names that may stay in English. */
+export default async (page, { language, typed = [], access = true }) => {
+  const { faults, texts } = await page.evaluate(inspectPage);
+  return [
+    ...faults,
+    ...wordingFaults(texts, language, typed),
+    ...(access ? await accessFaults(page) : []),
+  ];
+};
