@@ -38,6 +38,7 @@ export default {
   lint: { run: () => runNpm(['run', '--silent', 'lint']) },
   domain: { run: nodeTests('domain/test') },
   tools: { run: nodeTests('scripts/test') },
+  wording: { run: nodeTests('app/test/wording') },
   server: { run: withWebApp(nodeTests('server/test')) },
   postgres: {
     run: withWebApp(nodeTests('server/test', {})),
