@@ -1,14 +1,27 @@
 import accounts from './accounts/index.js';
+import bags from './bags/index.js';
 import centers from './centers/index.js';
 import lands from './lands/index.js';
 import leaf from './leaf/index.js';
+import leafBook from './leafBook/index.js';
 import providers from './providers/index.js';
 import registry from './registry/index.js';
 import requests from './requests/index.js';
 import routes from './routes/index.js';
 
 /** Each subject gives its `resources`, and any `routes` of its own and `sample` records for the demo. */
-export const subjects = [accounts, centers, registry, leaf, lands, providers, requests, routes];
+export const subjects = [
+  accounts,
+  centers,
+  registry,
+  leaf,
+  bags,
+  leafBook,
+  lands,
+  providers,
+  requests,
+  routes,
+];
 
 export const resources = Object.fromEntries(
   subjects

@@ -4,6 +4,7 @@ import input from './input.js';
 import inspections from './inspections.js';
 import lands from './lands.js';
 import leaf from './leaf.js';
+import leafBook from './leafBook.js';
 import link from './link.js';
 import protocol from './protocol.js';
 import registry from './registry.js';
@@ -17,6 +18,7 @@ export default {
   ...inspections,
   ...lands,
   ...leaf,
+  ...leafBook,
   ...link,
   ...protocol,
   ...registry,

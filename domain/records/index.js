@@ -1,4 +1,6 @@
 import availability from './availability.js';
+import bagEmptyings from './bagEmptyings.js';
+import bags from './bags.js';
 import businesses from './businesses.js';
 import centers from './centers.js';
 import factories from './factories.js';
@@ -10,11 +12,14 @@ import requests from './requests.js';
 import routes from './routes.js';
 import services from './services.js';
 import users from './users.js';
+import weighingQueries from './weighingQueries.js';
 import weighings from './weighings.js';
 
 /** Every kind of record, by name. docs/architecture.md says what a declaration holds. */
 export default {
   availability,
+  bagEmptyings,
+  bags,
   businesses,
   centers,
   factories,
@@ -26,5 +31,6 @@ export default {
   routes,
   services,
   users,
+  weighingQueries,
   weighings,
 };

@@ -1,6 +1,7 @@
 import Problem from '../../domain/Problem.js';
 import weighings from '../../domain/records/weighings.js';
 import { BUYER_ROLES, OFFICE_ROLES, worksAt } from '../../domain/roles.js';
+import { linkBags, relinkBags } from '../bags/steps.js';
 import completeCollections from '../requests/completeCollections.js';
 import channel from '../store/channel.js';
 import defineResource from '../store/defineResource.js';
@@ -8,6 +9,16 @@ import admitWeighing from './admitWeighing.js';
 import { enterWeighing, reenterWeighing } from './leafEntries.js';
 
 const mayStandAt = (actor, { stage }) => stage === 'farm_gate' || actor.role === 'factory';
+
+const takeIn = (tx, weighing) => {
+  enterWeighing(tx, weighing);
+  return linkBags(tx, weighing);
+};
+
+const revise = async (tx, weighing) => {
+  await reenterWeighing(tx, weighing);
+  await relinkBags(tx, weighing);
+};
 
 export default defineResource(weighings, {
   audience: ({ growerId, centerId, factoryId, collectorId, check }) => [
@@ -21,7 +32,7 @@ export default defineResource(weighings, {
     allow: ({ actor, record }) => mayStandAt(actor, record),
     prepare: admitWeighing,
     after: async ({ tx, actor, record }) => {
-      enterWeighing(tx, record);
+      await takeIn(tx, record);
       await completeCollections(tx, actor, record);
     },
   },
@@ -40,8 +51,8 @@ export default defineResource(weighings, {
         }
       },
       after: async ({ tx, record, spawned }) => {
-        await reenterWeighing(tx, record);
-        if (spawned) enterWeighing(tx, spawned);
+        await revise(tx, record);
+        if (spawned) await takeIn(tx, spawned);
       },
     },
     accept: {
@@ -51,7 +62,7 @@ export default defineResource(weighings, {
       // A dealer does not vouch for their own weighing.
       allow: ({ actor, before }) =>
         actor.role === 'factory' || (!before.check && before.weigherId !== actor.id),
-      after: ({ tx, record }) => reenterWeighing(tx, record),
+      after: ({ tx, record }) => revise(tx, record),
     },
   },
 });

@@ -29,6 +29,7 @@ const isSection = (item) => item.sectionKey !== undefined;
 const SectionHeader = ({ sections: { titleOf, totalOf, detailOf }, sectionKey, members }) => {
   // A refused record is listed, but is in no total.
   const counted = members.filter(({ sync }) => sync?.state !== 'refused');
+  const detail = detailOf?.(counted, sectionKey);
   return (
     <View style={styles.section}>
       <View style={styles.sectionLine}>
@@ -41,7 +42,7 @@ const SectionHeader = ({ sections: { titleOf, totalOf, detailOf }, sectionKey, m
           </Text>
         )}
       </View>
-      {detailOf && <Text variant='small'>{detailOf(counted, sectionKey)}</Text>}
+      {detail ? <Text variant='small'>{detail}</Text> : null}
     </View>
   );
 };

@@ -2,4 +2,5 @@
 export { default as entry } from './entry';
 export { default as guide } from './guide';
 export { default as home } from './home';
+export { default as leafBook } from './leafBook';
 export { default as sync } from './sync';

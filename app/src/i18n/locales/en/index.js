@@ -4,5 +4,6 @@ export { default as districts } from './districts';
 export { default as entry } from './entry';
 export { default as guide } from './guide';
 export { default as home } from './home';
+export { default as leafBook } from './leafBook';
 export { default as shared } from './shared';
 export { default as sync } from './sync';

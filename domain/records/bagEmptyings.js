@@ -1,0 +1,26 @@
+import { dayOf } from '../calendar.js';
+import { derived, identifier, instant, list, text } from '../fields.js';
+
+export const MOST_EMPTIED = 500;
+
+export default {
+  name: 'bagEmptyings',
+  fields: {
+    bagIds: list(identifier(), { min: 1, max: MOST_EMPTIED }),
+    at: instant({ optional: true }),
+    ...derived({
+      factoryId: identifier(),
+      centerIds: list(identifier(), { max: MOST_EMPTIED }),
+      authorId: identifier(),
+      authorName: text(),
+    }),
+  },
+  shelf: (emptying) => dayOf(emptying.at),
+  derive: ({ at }, { user, now }) => ({
+    // An emptying dated ahead would outrank every weighing until then.
+    at: at && at < now ? at : now,
+    factoryId: user.factoryId,
+    authorId: user.id,
+    authorName: user.name,
+  }),
+};
