@@ -35,7 +35,8 @@ const noLiteralText = {
       ':matches(JSXElement, JSXFragment) > JSXExpressionContainer': (node) =>
         check(node, literalsIn(node)),
       JSXAttribute: (node) => {
-        if (TEXT_PROP.test(node.name.name) && node.name.name !== 'enterKeyHint') check(node, literalsIn(node.value));
+        if (TEXT_PROP.test(node.name.name) && node.name.name !== 'enterKeyHint')
+          check(node, literalsIn(node.value));
       },
     };
   },

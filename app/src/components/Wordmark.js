@@ -10,7 +10,7 @@ const Wordmark = ({ size = 56 }) => {
   const t = useT();
   return (
     <View style={styles.row}>
-      <Svg width={size} height={size} viewBox='0 0 100 100' aria-hidden>
+      <Svg width={size} height={size} viewBox='0 0 100 100' style={styles.mark} aria-hidden>
         {teaShoot.map((path) => (
           <Path key={path} d={path} fill={theme.colors.ink} fillRule='evenodd' />
         ))}
@@ -24,6 +24,7 @@ const Wordmark = ({ size = 56 }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.space.md },
+  mark: { flexShrink: 0 },
   name: { flexGrow: 1, flexBasis: theme.withText(200), maxWidth: '100%' },
 });
 

@@ -39,4 +39,4 @@ delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 
 // React Navigation's stack still uses InteractionManager, which warns in every test file.
-jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ default: () => {} }));
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default: () => {} }));
