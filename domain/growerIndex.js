@@ -1,17 +1,10 @@
+import cachedBy from './cachedBy.js';
 import { normaliseUid, readCode } from './codes.js';
 import { bookKey, searchKey } from './search.js';
 import { scriptOf, soundKey } from './soundKey.js';
 
 const MIN_PHONE_DIGITS = 4;
 const MIN_SOUNDS = 2;
-
-const cachedBy = (compute) => {
-  const cache = new WeakMap();
-  return (object) => {
-    if (!cache.has(object)) cache.set(object, compute(object));
-    return cache.get(object);
-  };
-};
 
 // Kept by record, so that a change to one grower does not redo the text of the others.
 const keysOf = cachedBy(({ name, leafBookNo }) => ({

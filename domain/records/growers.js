@@ -1,14 +1,34 @@
-import { derived, district, identifier, list, phone, ref, text } from '../fields.js';
+import { normaliseUid } from '../codes.js';
+import { choice, derived, district, identifier, list, phone, ref, text } from '../fields.js';
+import LANGUAGES from '../languages.js';
+import Problem from '../Problem.js';
+
+/** What a grower's record takes from their account, once they have one. */
+export const OWN_DETAILS = ['name', 'phone', 'language', 'district'];
+
+export const ownDetailsOf = (account) =>
+  Object.fromEntries(OWN_DETAILS.map((name) => [name, account[name]]));
+
+export const bookNumber = (options) => text({ max: 20, ...options });
+
+const tagUid = (options) => {
+  const type = text({ max: 40, ...options });
+  return { ...type, schema: type.schema.overwrite((uid) => normaliseUid(uid) ?? uid) };
+};
+
+const NO_PLACE = { factoryId: null, dealerId: null, leafBookNo: null, nfcTagUid: null };
 
 export default {
   name: 'growers',
   fields: {
     name: text(),
     phone: phone({ optional: true }),
+    // Of the grower's receipts and card.
+    language: choice(LANGUAGES, { optional: true }),
     district: district({ optional: true }),
     centerId: ref('centers', { optional: true }),
-    leafBookNo: text({ max: 20, optional: true }),
-    nfcTagUid: text({ max: 40, optional: true }),
+    leafBookNo: bookNumber({ optional: true }),
+    nfcTagUid: tagUid({ optional: true }),
     ...derived({
       userId: identifier(),
       factoryId: identifier(),
@@ -17,14 +37,21 @@ export default {
       formerIds: list(identifier(), { max: 100 }),
     }),
   },
-  derive: (grower, { refs: { centerId: center } }) => {
-    if (!grower.centerId) return { factoryId: null, dealerId: null };
-    return (
-      center && {
-        factoryId: center.factoryId,
-        dealerId: center.dealerId,
-        district: grower.district ?? center.district,
-      }
-    );
+  derive: (grower, { user, refs: { centerId: center } }) => ({
+    language: grower.language ?? user.language,
+    ...(!grower.centerId && NO_PLACE),
+    ...(center && {
+      factoryId: center.factoryId,
+      dealerId: center.dealerId,
+      district: grower.district ?? center.district,
+    }),
+  }),
+  check: (grower, { before }) => {
+    const field = before?.userId && OWN_DETAILS.find((name) => grower[name] !== before[name]);
+    if (field) throw new Problem('grower_owns_details', { field });
+  },
+  actions: {
+    // Unlike an edit of `nfcTagUid`, this takes the tag from whoever holds it.
+    'issue-tag': { fields: { nfcTagUid: tagUid() }, apply: (grower, values) => values },
   },
 };

@@ -6,6 +6,7 @@ import centers from './centers.js';
 import factories from './factories.js';
 import growers from './growers.js';
 import lands from './lands.js';
+import joinRequests from './joinRequests.js';
 import leafEntries from './leafEntries.js';
 import ratings from './ratings.js';
 import requests from './requests.js';
@@ -25,6 +26,7 @@ export default {
   factories,
   growers,
   lands,
+  joinRequests,
   leafEntries,
   ratings,
   requests,

@@ -35,5 +35,9 @@ export const renewSession = async (tx, refreshToken) => {
 export const endSession = (tx, refreshToken) =>
   tx.db.deleteFrom('sessions').where(matching(refreshToken)).execute();
 
+/** Ends an account's sign-ins, all but `keptId` if given. */
+export const endSessionsOf = (tx, userId, keptId = '') =>
+  tx.db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keptId).execute();
+
 export const findSession = (db, id) =>
   db.selectFrom('sessions').select(['id', 'userId']).where('id', '=', id).executeTakeFirst();

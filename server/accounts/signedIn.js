@@ -1,4 +1,5 @@
 import { loadActor } from './actor.js';
+import { deviceKeyOf } from './guesses.js';
 
 const ACCESS_TOKEN_LIFE = '15m';
 
@@ -8,6 +9,7 @@ export default async (app, { id, userId, refreshToken }) => {
   return {
     accessToken: app.jwt.sign({ sid: id }, { expiresIn: ACCESS_TOKEN_LIFE, noTimestamp: true }),
     refreshToken,
+    deviceKey: deviceKeyOf(app.store, actor),
     user: app.store.resources.users.show(actor, actor),
   };
 };

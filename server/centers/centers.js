@@ -19,7 +19,7 @@ const mayStaff = ({ actor, record, before }) => {
   return sameValue(staffOf(before), staffOf(record));
 };
 
-const contactFor = async (tx, center, id, field, roles) => {
+const staffMember = async (tx, center, id, field, roles) => {
   const user = await tx.get('users', id);
   if (
     user?.factoryId !== center.factoryId ||
@@ -28,17 +28,20 @@ const contactFor = async (tx, center, id, field, roles) => {
   ) {
     throw new Problem('not_factory_staff', { field });
   }
-  return { id, name: user.name, phone: user.phone, role: user.role };
+  return user;
 };
 
-/** The names that a centre carries for its growers. */
+/** The names that a centre carries for its growers, who should not hand leaf to the suspended. */
 export const describeCenter = async ({ tx, record }) => {
-  const contacts = [];
+  const staff = [];
   if (record.dealerId)
-    contacts.push(await contactFor(tx, record, record.dealerId, 'dealerId', ['dealer']));
+    staff.push(await staffMember(tx, record, record.dealerId, 'dealerId', ['dealer']));
   for (const id of record.collectorIds.filter((other) => other !== record.dealerId)) {
-    contacts.push(await contactFor(tx, record, id, 'collectorIds', ['collector', 'dealer']));
+    staff.push(await staffMember(tx, record, id, 'collectorIds', ['collector', 'dealer']));
   }
+  const contacts = staff
+    .filter(({ status }) => status === 'active')
+    .map(({ id, name, phone, role }) => ({ id, name, phone, role }));
   return { contacts, factoryName: (await tx.get('factories', record.factoryId)).name };
 };
 

@@ -1,4 +1,5 @@
 import { Command, InvalidArgumentError } from 'commander';
+import { issueFirstSetupLink } from '../accounts/setup.js';
 import buildApp from '../buildApp.js';
 import { DEMO_INFO } from '../demo/accounts.js';
 import fillDemo from '../demo/fillDemo.js';
@@ -38,7 +39,10 @@ const serve = async (options) => {
   try {
     await prepareData(store, demo);
     const address = await app.listen({ port, host });
+    const setupLink = await issueFirstSetupLink(store, address);
     console.log(`Tea Grower is running. Open ${address}`);
+    if (setupLink)
+      console.log(`There is no factory yet. This link creates the first, once:\n${setupLink}`);
     if (demo)
       console.log(
         `This is a demo. Tap a role to sign in; every password is ${DEMO_INFO.password}.`,

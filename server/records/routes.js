@@ -16,7 +16,7 @@ const checked = (id, pattern, problem) => {
   return id;
 };
 
-const targetId = (request) => checked(request.params.id, ANY_ID, 'not_found');
+export const targetId = (request) => checked(request.params.id, ANY_ID, 'not_found');
 
 const newId = ({ body }) =>
   body.id === undefined ? serverId('r') : checked(body.id, CLIENT_ID, 'id_invalid');

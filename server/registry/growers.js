@@ -1,3 +1,4 @@
+import { bookNumberTaken } from '../../domain/bookNumbers.js';
 import { anyObject, district, identifier, list, text } from '../../domain/fields.js';
 import Problem from '../../domain/Problem.js';
 import growers from '../../domain/records/growers.js';
@@ -6,16 +7,25 @@ import { bookKey } from '../../domain/search.js';
 import channel from '../store/channel.js';
 import defineResource from '../store/defineResource.js';
 
+/** Refuses a book number that another grower of the factory has, naming the next free one. */
+export const requireFreeBookNo = async (tx, { id, factoryId, leafBookNo }) => {
+  const holder = await tx.findOne('growers', { factoryId, bookKey: bookKey(leafBookNo) });
+  if (holder && holder.id !== id) {
+    throw bookNumberTaken(leafBookNo, await tx.find('growers', { factoryId }));
+  }
+};
+
+const otherTagHolder = async (tx, { id, factoryId, nfcTagUid }) =>
+  (await tx.find('growers', { factoryId, nfcTagUid })).find((holder) => holder.id !== id);
+
 const checkPlace = async ({ tx, record, before }) => {
-  if (!before && !record.centerId) throw new Problem('required', { field: 'centerId' });
+  // With neither a centre nor an account, nobody could see the record again.
+  if (!record.centerId && !record.userId) throw new Problem('required', { field: 'centerId' });
   if (!record.district) throw new Problem('required', { field: 'district' });
-  if (!record.leafBookNo || !record.factoryId) return;
-  const holder = await tx.findOne('growers', {
-    factoryId: record.factoryId,
-    bookKey: bookKey(record.leafBookNo),
-  });
-  if (holder && holder.id !== record.id) {
-    throw new Problem('book_number_taken', { field: 'leafBookNo', number: record.leafBookNo });
+  if (record.leafBookNo) await requireFreeBookNo(tx, record);
+  if (record.nfcTagUid && record.nfcTagUid !== before?.nfcTagUid) {
+    const holder = await otherTagHolder(tx, record);
+    if (holder) throw new Problem('tag_taken', { field: 'nfcTagUid', name: holder.name });
   }
 };
 
@@ -46,5 +56,16 @@ export default defineResource(growers, {
     channel.factory(factoryId),
   ],
   create: save,
-  update: save,
+  update: { ...save, audited: true },
+  actions: {
+    'issue-tag': {
+      roles: OFFICE_ROLES,
+      audited: true,
+      // The tag is in the issuer's hand and has been rewritten, so its former holder loses it.
+      after: async ({ tx, record }) => {
+        const holder = await otherTagHolder(tx, record);
+        if (holder) await tx.update('growers', holder.id, { nfcTagUid: null });
+      },
+    },
+  },
 });

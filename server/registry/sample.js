@@ -1,3 +1,5 @@
+import { scriptOf } from '../../domain/soundKey.js';
+
 const NEIGHBOURS = [
   'Kamala Herath',
   'පියදාස ගුණවර්ධන',
@@ -25,7 +27,12 @@ export default async ({ tx, users, centers, create }) => {
     neighbours: [],
   };
   for (const [index, name] of NEIGHBOURS.entries()) {
-    const grower = { name, centerId: centers.main.id, leafBookNo: bookNo(102 + index) };
+    const grower = {
+      name,
+      language: scriptOf(name),
+      centerId: centers.main.id,
+      leafBookNo: bookNo(102 + index),
+    };
     growers.neighbours.push(await create('dealer', 'growers', grower));
   }
   await create('factory', 'growers', {

@@ -17,6 +17,7 @@ export const up = async (db) => {
     districts: 'json',
     isAdmin: 'boolean',
     canPay: 'boolean',
+    declinedAt: 'text?',
     passwordResetAt: 'text?',
     passwordHash: 'text',
   });

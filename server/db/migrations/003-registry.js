@@ -17,6 +17,7 @@ export const up = async (db) => {
   await createRecordTable(db, 'growers', {
     name: 'text',
     phone: 'text?',
+    language: 'text?',
     district: 'text',
     centerId: '->centers?',
     leafBookNo: 'text?',
@@ -32,5 +33,6 @@ export const up = async (db) => {
     mergedInto: '->growers?',
   });
   await createIndex(db, 'growers', ['centerId']);
+  await createIndex(db, 'growers', ['factoryId', 'nfcTagUid']);
   await createUniqueIndex(db, 'growers', ['factoryId', 'bookKey']);
 };
