@@ -27,14 +27,14 @@ export default {
   tag_foreign: {
     status: 400,
     en: 'This is not a Tea Grower tag.',
-    si: 'මෙය Tea Grower ටැගයක් නොවේ.',
-    ta: 'இது Tea Grower டேக் அல்ல.',
+    si: 'මෙය මෙම යෙදුමේ ටැගයක් නොවේ.',
+    ta: 'இது இந்தச் செயலியின் டேக் அல்ல.',
   },
   code_foreign: {
     status: 400,
     en: 'This is not a Tea Grower code.',
-    si: 'මෙය Tea Grower කේතයක් නොවේ.',
-    ta: 'இது Tea Grower குறியீடு அல்ல.',
+    si: 'මෙය මෙම යෙදුමේ කේතයක් නොවේ.',
+    ta: 'இது இந்தச் செயலியின் குறியீடு அல்ல.',
   },
   code_newer: {
     status: 400,

@@ -1,6 +1,7 @@
 /* Stands in for the phone below the libraries, so that their own JavaScript runs in tests. */
 import { NativeModules, Platform } from 'react-native';
 import { camera as mockCamera } from './camera';
+import { datePicker } from './datePicker';
 import { location } from './location';
 import { network } from './network';
 import { nfc } from './nfc';
@@ -12,6 +13,7 @@ Object.assign(NativeModules, {
   Networking: network.networkingModule,
   NfcManager: nfc.nativeModule,
   RNCGeolocation: location.nativeModule,
+  RNDatePicker: datePicker.nativeModule,
   RNShare: printer.shareModule,
   RNAsyncStorage: storage.nativeModule,
   RNCConfigModule: { getConfig: () => ({ config: {} }) },

@@ -17,7 +17,8 @@ const SelectField = ({ name, labelOf, options: given, ...frame }) => {
   const { value, onChange, type, error } = useField(name);
   const [focused, setFocused] = useState(false);
   const options = given ?? optionsOf(type, labelOf);
-  const shown = <ChosenValue text={options.find((option) => option.value === value)?.label} />;
+  const text = options.find((option) => option.value === value)?.label;
+  const shown = <ChosenValue text={text} />;
   const labelled = { accessibilityLabel: frame.label };
   return (
     <FieldFrame error={error} focused={focused} {...frame}>
@@ -39,7 +40,11 @@ const SelectField = ({ name, labelOf, options: given, ...frame }) => {
             onFocus: () => setFocused(true),
             onBlur: () => setFocused(false),
           }}
-          touchableWrapperProps={Platform.OS === 'ios' ? { ...labelled, role: 'button' } : {}}
+          touchableWrapperProps={
+            Platform.OS === 'ios'
+              ? { ...labelled, accessibilityRole: 'button', accessibilityValue: { text } }
+              : {}
+          }
           fixAndroidTouchableBug
           style={pickerStyles}
         >

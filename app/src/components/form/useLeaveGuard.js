@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { useT } from '../../i18n';
 import confirm from '../confirm';
 
@@ -21,4 +22,12 @@ export default (isDirty, excused) => {
       if (leave) navigation.dispatch(event.data.action);
     });
   }, [isDirty, excused, navigation, t]);
+
+  // A browser asks in its own words before the page is closed or reloaded.
+  useEffect(() => {
+    if (!isDirty || Platform.OS !== 'web') return undefined;
+    const ask = (event) => event.preventDefault();
+    globalThis.addEventListener('beforeunload', ask);
+    return () => globalThis.removeEventListener('beforeunload', ask);
+  }, [isDirty]);
 };
