@@ -49,26 +49,31 @@ export const unpackRows = (runs) =>
     });
   });
 
-/** A create is known by its record's id. Other changes carry their own `key`, and `madeAt`. */
+/**
+ * A create is known by its record's id. Other changes carry their own `key`, and `madeAt`.
+ * A change is `doubted` when the phone knows that its clock was wrong at the time.
+ */
 export const packChanges = (changes) =>
   packRows(
-    changes.map(({ kind, op, id, key, madeAt, fields }) => ({
+    changes.map(({ kind, op, id, key, madeAt, doubted, fields }) => ({
       ...fields,
       $kind: kind,
       $op: op,
       $id: id,
       ...(op !== 'create' && { $key: key, $madeAt: madeAt }),
+      ...(doubted && { $doubted: true }),
     })),
   );
 
 export const unpackChanges = (runs) => {
   if (runs.reduce((total, run) => total + run.count, 0) > MAX_BATCH) throw new Problem('too_big');
-  return unpackRows(runs).map(({ $kind, $op, $id, $key, $madeAt, ...fields }) => ({
+  return unpackRows(runs).map(({ $kind, $op, $id, $key, $madeAt, $doubted, ...fields }) => ({
     kind: $kind,
     op: $op,
     id: $id,
     key: $key,
     madeAt: $madeAt,
+    ...($doubted === true && { doubted: true }),
     fields,
   }));
 };
@@ -87,3 +92,26 @@ export const idsAtStake = ({ op, id, fields }) =>
   op !== 'create' && typeof fields?.replacement?.id === 'string'
     ? [id, fields.replacement.id]
     : [id];
+
+/**
+ * Tracks, along a queue, what must wait for the changes that are not going through. A change waits
+ * for a record that the server lacks, and for earlier changes to its own record. So a grower's
+ * refused edit does not hold up their weighings.
+ */
+export const createBlockers = () => {
+  const missing = new Set();
+  const unsettled = new Set();
+  return {
+    holds: (change) => unsettled.has(change.id) || dependsOn(change, missing),
+    /** An action that `isFinal`ly refused has had its turn, and its record's next change may go. */
+    add: (change, isFinal) => {
+      const [id, ...spawnedIds] = idsAtStake(change);
+      spawnedIds.forEach((spawnedId) => missing.add(spawnedId));
+      if (change.op === 'create') missing.add(id);
+      else if (change.op === 'update' || !isFinal) unsettled.add(id);
+    },
+  };
+};
+
+/** The server forgets these refusals, because the missing record may yet come from another phone. */
+export const mayPassLater = ({ code }) => code === 'reference_unknown' || code === 'not_found';

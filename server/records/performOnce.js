@@ -1,8 +1,6 @@
 import Problem from '../../domain/Problem.js';
+import { mayPassLater } from '../../domain/wire.js';
 import { fingerprintOf, performChange } from './performChange.js';
-
-// These can pass later, once another phone has sent the record that is missing.
-const PASSING_REFUSALS = ['not_found', 'reference_unknown'];
 
 /**
  * Makes a change that has a `key` at most once: a repeat gets the first outcome again, whatever has
@@ -34,7 +32,7 @@ export default async (tx, actor, change, delivery) => {
     tx.append('outcomes', { ...outcome, refusal: null });
     return changed;
   } catch (error) {
-    if (error instanceof Problem && !PASSING_REFUSALS.includes(error.code)) {
+    if (error instanceof Problem && !mayPassLater(error)) {
       error.outcome = { ...outcome, refusal: JSON.stringify(error) };
     }
     throw error;

@@ -2,7 +2,7 @@ import { inputFieldsOf, referencesOf } from '../../domain/changes.js';
 import { ANY_ID, CLIENT_ID, instant } from '../../domain/fields.js';
 import { parseFields } from '../../domain/parseFields.js';
 import Problem from '../../domain/Problem.js';
-import { dependsOn, idsAtStake } from '../../domain/wire.js';
+import { createBlockers } from '../../domain/wire.js';
 import { loadActor } from '../accounts/actor.js';
 import { operationsOf } from '../records/performChange.js';
 import performOnce from '../records/performOnce.js';
@@ -49,10 +49,10 @@ export const mayDeliver = (actor, { kind, op }) =>
 /** One attempt at a batch, which notes the changes that were not saved. */
 const startAttempt = (userId, delivery) => {
   const unsaved = [];
-  const blockedIds = new Set();
+  const blockers = createBlockers();
   const leave = (change, index, outcome) => {
     unsaved.push({ index, ...outcome });
-    idsAtStake(change).forEach((id) => blockedIds.add(id));
+    blockers.add(change);
   };
   return {
     unsaved,
@@ -63,9 +63,10 @@ const startAttempt = (userId, delivery) => {
     },
     perform: async (tx, change, index) => {
       const actor = await loadActor(tx, userId);
-      if (dependsOn(change, blockedIds) || !mayDeliver(actor, change))
+      const clockWrong = delivery.clockWrong || change.doubted;
+      if (blockers.holds(change) || !mayDeliver(actor, change)) {
         leave(change, index, { state: 'held' });
-      else await performOnce(tx, actor, checkedChange(tx, change), delivery);
+      } else await performOnce(tx, actor, checkedChange(tx, change), { ...delivery, clockWrong });
     },
   };
 };

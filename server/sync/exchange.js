@@ -41,7 +41,8 @@ export default async (store, sender, request, log) => {
     throw error;
   }
 
-  const clockWrong = Math.abs(Date.now() - clock) > CLOCK_TOLERANCE_MS;
+  // What is resent was made long before this request, so only its own mark says anything.
+  const clockWrong = !resent && Math.abs(Date.now() - clock) > CLOCK_TOLERANCE_MS;
   const unsaved = await applyBatch(
     store,
     sender.id,

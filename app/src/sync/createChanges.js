@@ -2,6 +2,7 @@ import { inputFieldsOf, parseChange, referencesOf } from '@tea-grower/domain/cha
 import Problem from '@tea-grower/domain/Problem';
 import kinds from '@tea-grower/domain/records/index';
 import { changedFields, sameValue } from '@tea-grower/domain/sameValue';
+import { CLOCK_TOLERANCE_MS } from '@tea-grower/domain/wire';
 import { foldCorrections, isCorrectable } from './queue/corrections.js';
 import { isFinallyRefused, isRefused, UNTRIED } from './queue/entries.js';
 import { withoutMark } from './queue/Overlay.js';
@@ -39,8 +40,19 @@ export default ({ replica, newId, now, onQueued }) => {
   };
 
   const enqueue = async (change, { record, spawned = null }, edits = new Edits()) => {
-    const seq = replica.disk.meta.nextSeq;
-    const entry = { ...change, key: newId(), seq, record, spawned, resent: false, ...UNTRIED };
+    const { nextSeq: seq, lastSyncAt } = replica.disk.meta;
+    // Nothing can truly be made before the last sync.
+    const doubted = Date.parse(lastSyncAt) - Date.parse(change.madeAt) > CLOCK_TOLERANCE_MS;
+    const entry = {
+      ...change,
+      key: newId(),
+      seq,
+      doubted,
+      record,
+      spawned,
+      resent: false,
+      ...UNTRIED,
+    };
     const earlier = replica.overlay.entriesOf(change.kind, change.id);
     if (earlier.some(isCorrectable)) {
       edits.put(QUEUE, entry.key, entry);

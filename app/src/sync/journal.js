@@ -1,4 +1,5 @@
 import { dayOf } from '@tea-grower/domain/calendar';
+import { CLOCK_TOLERANCE_MS } from '@tea-grower/domain/wire';
 import { JOURNAL } from './storage/layout.js';
 
 /*
@@ -14,15 +15,13 @@ export const journalClock = ({ journalDay, serverDay }, serverNow) => ({
   serverDay: dayOf(serverNow),
 });
 
-export const journalRow = ({ kind, op, id, key, madeAt, fields }, seq) => ({
-  kind,
-  op,
-  id,
-  key,
-  madeAt,
-  fields,
-  seq,
-});
+/** A row remembers a wrong clock, which may be right again by the time that it is resent. */
+export const journalRow = (entry, seq, serverNow, phoneNow) => {
+  const { kind, op, id, key, madeAt, fields } = entry;
+  const clockErrorMs = Math.max(Math.abs(phoneNow - serverNow), Date.parse(madeAt) - serverNow);
+  const doubted = entry.doubted || (!entry.resent && clockErrorMs > CLOCK_TOLERANCE_MS);
+  return { kind, op, id, key, madeAt, doubted, fields, seq };
+};
 
 export const pruneJournal = (disk) => {
   const isOld = (name) => Number(name.slice(JOURNAL.length)) < disk.meta.journalDay - JOURNAL_DAYS;

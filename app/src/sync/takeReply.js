@@ -1,8 +1,7 @@
 import kinds from '@tea-grower/domain/records/index';
-import { unpackRows } from '@tea-grower/domain/wire';
+import { mayPassLater, unpackRows } from '@tea-grower/domain/wire';
 import { journalClock, journalRow, pruneJournal } from './journal.js';
 import { foldCorrections } from './queue/corrections.js';
-import { mayPassLater } from './queue/entries.js';
 import Edits from './storage/Edits.js';
 import { JOURNAL, QUEUE } from './storage/layout.js';
 import storeRecords from './storeRecords.js';
@@ -81,7 +80,7 @@ export default async (replica, batch, reply, phoneNow) => {
   const next = { ...metaAfter(meta, reply, phoneNow), nextSeq: meta.nextSeq + applied.length };
   applied.forEach((entry, index) => {
     const seq = entry.resent ? entry.seq : meta.nextSeq + index;
-    edits.put(JOURNAL + next.journalDay, entry.key, journalRow(entry, seq));
+    edits.put(JOURNAL + next.journalDay, entry.key, journalRow(entry, seq, reply.now, phoneNow));
     edits.remove(QUEUE, entry.key);
   });
   unsaved.forEach((result, entry) => noteUnsaved(replica, entry, result, edits));

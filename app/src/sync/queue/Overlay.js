@@ -1,6 +1,7 @@
 import { applyChange, inputFieldsOf, referencesOf, withInitials } from '@tea-grower/domain/changes';
 import kinds from '@tea-grower/domain/records/index';
-import { createBlockers, isRefused, needsAttention } from './entries.js';
+import { createBlockers } from '@tea-grower/domain/wire';
+import { isFinallyRefused, isRefused, needsAttention } from './entries.js';
 
 const WAITING = { state: 'waiting' };
 const HELD = { state: 'held' };
@@ -88,7 +89,7 @@ export default class Overlay {
   #markOf(entry) {
     const isHeld = this.#blockers.holds(entry);
     if (!isHeld && !needsAttention(entry)) return WAITING;
-    this.#blockers.add(entry);
+    this.#blockers.add(entry, isFinallyRefused(entry));
     if (!needsAttention(entry)) return HELD;
     return { state: isRefused(entry) ? 'refused' : 'held', problem: entry.problem };
   }
