@@ -36,3 +36,7 @@ export const spanOfMonth = (month) => ({
 });
 
 export const daysBetween = (earlier, later) => (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+
+/** The same time of day as an instant, on another day. */
+export const movedToDay = (instant, day) =>
+  new Date(Date.parse(instant) + daysBetween(dayOf(instant), day) * DAY_MS).toISOString();

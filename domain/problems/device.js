@@ -60,6 +60,12 @@ export default {
     si: 'මෙය වගාකරුවෙකුගේ කාඩ්පතකි, බෑගයක ටැගයක් නොවේ.',
     ta: 'இது செய்கையாளரின் அட்டை, சாக்கின் டேக் அல்ல.',
   },
+  finish_first: {
+    status: 400,
+    en: 'Save or cancel this weighing before the one for %{name}.',
+    si: '%{name} ගේ කිරුමට පෙර මෙය සුරකින්න හෝ ඉවත් කරන්න.',
+    ta: '%{name} இன் நிறுவைக்கு முன் இதைச் சேமியுங்கள் அல்லது கைவிடுங்கள்.',
+  },
   print_failed: {
     status: 400,
     en: 'This could not be printed. Try again.',

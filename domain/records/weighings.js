@@ -40,8 +40,17 @@ const replacementFields = { ...measureFields, id: identifier() };
 export const countsAsLeaf = (weighing) => !weighing.voided && !weighing.check;
 
 /** Collectors void their own on the day of weighing, judged by when they did it. */
-export const mayVoid = (user, weighing, madeAt) =>
-  isOffice(user) || (weighing.weigherId === user.id && dayOf(madeAt) === dayOf(weighing.at));
+export const mayVoid = (user, weighing, madeAt) => {
+  if (weighing.check) return user.role === 'factory';
+  return isOffice(user) || (weighing.weigherId === user.id && dayOf(madeAt) === dayOf(weighing.at));
+};
+
+/** A dealer vouches neither for their own weighing nor for the factory's check. */
+export const mayAccept = (user, weighing) =>
+  user.role === 'factory' ||
+  (user.role === 'dealer' && !weighing.check && weighing.weigherId !== user.id);
+
+export const stageOf = (user) => (user.role === 'factory' ? 'factory_gate' : 'farm_gate');
 
 const replacementOf = (original, { replacement, growerId }) => {
   if (!replacement) return null;
@@ -106,7 +115,7 @@ export default {
       ...(!hasFix && { lat: null, lng: null }),
       ...(!weighing.replacesId && {
         at: weighing.at ?? madeAt,
-        stage: weighing.stage ?? (user.role === 'factory' ? 'factory_gate' : 'farm_gate'),
+        stage: weighing.stage ?? stageOf(user),
         factoryId: user.factoryId,
         centerId: weighing.check ? null : (weighing.centerId ?? grower?.centerId ?? null),
         collectorId: weighing.check ? weighing.collectorId : user.id,

@@ -1,5 +1,5 @@
 import Problem from '../../domain/Problem.js';
-import weighings from '../../domain/records/weighings.js';
+import weighings, { mayAccept } from '../../domain/records/weighings.js';
 import { BUYER_ROLES, OFFICE_ROLES, worksAt } from '../../domain/roles.js';
 import { linkBags, relinkBags } from '../bags/steps.js';
 import completeCollections from '../requests/completeCollections.js';
@@ -43,7 +43,6 @@ export default defineResource(weighings, {
       audited: true,
       // A collector who was reassigned while offline no longer sees what they voided.
       reaches: (weighing, actor) => weighing.weigherId === actor.id && actor.role === 'collector',
-      allow: ({ actor, before }) => !before.check || actor.role === 'factory',
       prepare: ({ actor, before, refs: { growerId: grower } }) => {
         const isAnother = grower && grower.id !== before.growerId;
         if (isAnother && !worksAt(actor, { id: grower.centerId, factoryId: grower.factoryId })) {
@@ -59,9 +58,7 @@ export default defineResource(weighings, {
       roles: OFFICE_ROLES,
       once: true,
       audited: true,
-      // A dealer does not vouch for their own weighing.
-      allow: ({ actor, before }) =>
-        actor.role === 'factory' || (!before.check && before.weigherId !== actor.id),
+      allow: ({ actor, before }) => mayAccept(actor, before),
       after: ({ tx, record }) => revise(tx, record),
     },
   },

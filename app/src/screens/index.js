@@ -4,3 +4,4 @@ export { default as guide } from './guide';
 export { default as home } from './home';
 export { default as leafBook } from './leafBook';
 export { default as sync } from './sync';
+export { default as weighing } from './weighing';

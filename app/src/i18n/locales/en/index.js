@@ -5,5 +5,7 @@ export { default as entry } from './entry';
 export { default as guide } from './guide';
 export { default as home } from './home';
 export { default as leafBook } from './leafBook';
+export { default as scanning } from './scanning';
 export { default as shared } from './shared';
 export { default as sync } from './sync';
+export { default as weighing } from './weighing';

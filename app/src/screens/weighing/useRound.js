@@ -1,0 +1,94 @@
+import { useFocusEffect } from '@react-navigation/native';
+import Problem from '@tea-grower/domain/Problem';
+import { stageOf } from '@tea-grower/domain/records/weighings';
+import { withBag } from '@tea-grower/domain/typedMeasure';
+import {
+  deliveriesOf,
+  doubtsAbout,
+  latestWeighing,
+  recentPeriods,
+  rememberedMeasure,
+  usualGrossKg,
+} from '@tea-grower/domain/weighingHabits';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import useGrowerIndex from '../../components/scanning/useGrowerIndex';
+import useScanner from '../../components/scanning/useScanner';
+import { useT } from '../../i18n';
+import { useAccount, useChanges, useRecords } from '../../redux/hooks';
+import { buzz } from '../../services/buzz';
+import { latestPosition, watchLocation } from '../../services/location';
+import confirmDoubts from './confirmDoubts';
+import useEntry, { DRAFT, isBegun } from './useEntry';
+import useToday from './useToday';
+
+/** The round at the scale: who is being weighed, what is typed, and the last weighing saved. */
+export default (askedGrowerId) => {
+  const t = useT();
+  const account = useAccount();
+  const changes = useChanges();
+  const askedGrower = useGrowerIndex().byId(askedGrowerId);
+  const { entry, loading, isResumed, begin, edit, cancel, finish } = useEntry(askedGrower);
+  const { records: history } = useRecords('weighings', recentPeriods(useToday()));
+  const [saved, setSaved] = useState(null);
+  const isSaving = useRef(false);
+  useFocusEffect(useCallback(() => watchLocation(), []));
+
+  const grower = entry?.grower;
+  const { deliveries, remembered } = useMemo(() => {
+    if (!grower) return {};
+    const own = deliveriesOf(grower, history);
+    const latest = latestWeighing(history, account.id, new Date().toISOString());
+    return { deliveries: own, remembered: rememberedMeasure(own, latest) };
+  }, [grower, history, account.id]);
+  const typed = entry && { ...remembered, ...entry.edits };
+
+  // A key pressed during the write would bring the saved weighing back as a draft.
+  const change = (next) => isSaving.current || edit(typed, next);
+
+  const scanner = useScanner({
+    enabled: !loading,
+    onBag: entry && ((bagId) => change(withBag(typed, bagId))),
+    onGrower: (scanned) => {
+      if (scanned.id === grower?.id) return undefined;
+      return isBegun(entry) ? new Problem('finish_first', { name: scanned.name }) : begin(scanned);
+    },
+  });
+
+  const save = async (measure) => {
+    const weighing = {
+      ...measure,
+      growerId: grower.id,
+      centerId: grower.centerId,
+      stage: stageOf(account),
+      at: new Date().toISOString(),
+      ...latestPosition(),
+    };
+    const doubts = doubtsAbout(weighing, deliveries);
+    if (doubts.length > 0 && !(await confirmDoubts(doubts, { ...grower, ...measure }, t))) return;
+    isSaving.current = true;
+    try {
+      setSaved(await changes.create('weighings', weighing, { draft: DRAFT }));
+      finish();
+      scanner.clearProblem();
+      buzz();
+    } finally {
+      isSaving.current = false;
+    }
+  };
+
+  return {
+    loading,
+    scanner,
+    entry,
+    isResumed,
+    typed,
+    usualKg: deliveries && usualGrossKg(deliveries),
+    saved,
+    change,
+    save,
+    cancel: () => {
+      cancel();
+      scanner.clearProblem();
+    },
+  };
+};
