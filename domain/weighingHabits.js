@@ -73,14 +73,15 @@ export const doubtsAbout = ({ grossKg, bagCount, at, stage }, deliveries, filled
       Math.abs(Date.parse(at) - Date.parse(other.at)) <= REPEAT_MS &&
       Math.abs(grossKg - other.grossKg) <= REPEAT_KG,
   );
+  const isDirect = stage === 'factory_gate';
   const inField =
-    stage === 'factory_gate' &&
+    isDirect &&
     deliveries.find((other) => other.stage === 'farm_gate' && dayOf(other.at) === dayOf(at));
   const isHeavy = grossKg > HEAVY_BAG_KG * Math.max(bagCount, 1);
   return [
     twin && { doubt: 'repeat', kg: twin.grossKg, at: twin.at },
     inField && { doubt: 'inField', kg: inField.grossKg, at: inField.at },
-    filledBags > 0 && { doubt: 'bagsFilled', count: filledBags },
+    isDirect && filledBags > 0 && { doubt: 'bagsFilled', count: filledBags },
     usualKg !== null && isFar(grossKg, usualKg) && { doubt: 'unusual', kg: usualKg },
     usualKg === null && isHeavy && { doubt: 'heavy', kg: grossKg },
   ].filter(Boolean);

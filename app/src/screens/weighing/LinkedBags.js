@@ -1,4 +1,4 @@
-import { receiptNumber } from '@tea-grower/domain/receipt';
+import { bagName } from '@tea-grower/domain/records/bags';
 import { withBag } from '@tea-grower/domain/typedMeasure';
 import { useState } from 'react';
 import Button from '../../components/Button';
@@ -6,10 +6,12 @@ import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import ScanSheet from '../../components/scanning/ScanSheet';
 import { useT } from '../../i18n';
+import { useRecords } from '../../redux/hooks';
 
 /** The count of a form's tagged bags. It opens their list, and the camera for labelled ones. */
 const LinkedBags = ({ typed, onChange }) => {
   const t = useT();
+  const { listed: bags } = useRecords('bags');
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);
   const { bagIds } = typed;
@@ -31,7 +33,7 @@ const LinkedBags = ({ typed, onChange }) => {
           footer={<Button label={t('common.done')} onPress={close} />}
         >
           {bagIds.map((bagId) => {
-            const number = receiptNumber(bagId);
+            const number = bagName(bags.find(({ id }) => id === bagId) ?? { id: bagId });
             return (
               <Row
                 key={bagId}

@@ -1,8 +1,8 @@
 import { mayAccept } from '@tea-grower/domain/records/weighings';
 import Screen from '../../components/Screen';
-import Slot from '../../components/Slot';
 import { useT } from '../../i18n';
 import { useAccount } from '../../redux/hooks';
+import QuerySection from '../leafBook/QuerySection';
 import AcceptButton from './AcceptButton';
 import Receipt from './Receipt';
 import withWeighing from './withWeighing';
@@ -17,7 +17,7 @@ const ReceiptScreen = ({ weighing, navigation }) => {
       footer={needsWord && <AcceptButton weighing={weighing} onAccepted={navigation.goBack} />}
     >
       <Receipt weighing={weighing} />
-      <Slot name='receipt' />
+      <QuerySection weighing={weighing} />
     </Screen>
   );
 };

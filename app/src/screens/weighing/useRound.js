@@ -17,6 +17,7 @@ import { useT } from '../../i18n';
 import { useAccount, useChanges, useRecords } from '../../redux/hooks';
 import { buzz } from '../../services/buzz';
 import { latestPosition, watchLocation } from '../../services/location';
+import useBags from '../bags/useBags';
 import confirmDoubts from './confirmDoubts';
 import useEntry, { DRAFT, isBegun } from './useEntry';
 import useToday from './useToday';
@@ -29,6 +30,7 @@ export default (askedGrowerId) => {
   const askedGrower = useGrowerIndex().byId(askedGrowerId);
   const { entry, loading, isResumed, begin, edit, cancel, finish } = useEntry(askedGrower);
   const { records: history } = useRecords('weighings', recentPeriods(useToday()));
+  const bags = useBags().byId;
   const [saved, setSaved] = useState(null);
   const isSaving = useRef(false);
   useFocusEffect(useCallback(() => watchLocation(), []));
@@ -63,7 +65,8 @@ export default (askedGrowerId) => {
       at: new Date().toISOString(),
       ...latestPosition(),
     };
-    const doubts = doubtsAbout(weighing, deliveries);
+    const filled = measure.bagIds.filter((id) => bags.get(id)?.status === 'filled');
+    const doubts = doubtsAbout(weighing, deliveries, filled.length);
     if (doubts.length > 0 && !(await confirmDoubts(doubts, { ...grower, ...measure }, t))) return;
     isSaving.current = true;
     try {

@@ -1,0 +1,38 @@
+/** What a person does on the weighing screen of a phone from openPhone. */
+export default (phone) => {
+  const { page } = phone;
+  const scale = {
+    receipt: page.getByTestId('receipt').filter({ visible: true }),
+    saveButton: page.getByTestId('save-weighing'),
+
+    /** Goes from the home to the weighing screen, once the growers have arrived. */
+    async open() {
+      await page
+        .getByTestId('today-kg')
+        .getByText(/\d\.\d/)
+        .waitFor();
+      await page.getByTestId('weigh').click();
+      await page.getByTestId('scan-panel').waitFor();
+    },
+    /** Types as a USB scanner does, wherever the focus is. */
+    async scan(text) {
+      await page.keyboard.type(text);
+      await page.keyboard.press('Enter');
+    },
+    named: (name) => page.getByRole('heading', { name }).waitFor(),
+    /** Taps keys of the keypad. */
+    async keys(keys) {
+      for (const key of keys) await page.getByTestId(`key-${key}`).click();
+    },
+    /** Fills the form's fields, by their names in a weighing. */
+    async fill(values) {
+      for (const [name, value] of Object.entries(values))
+        await page.getByTestId(name).fill(`${value}`);
+    },
+    async save() {
+      await scale.saveButton.click();
+      await scale.receipt.waitFor();
+    },
+  };
+  return scale;
+};
