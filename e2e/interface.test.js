@@ -11,6 +11,7 @@ test('the shared parts', async (t) => {
   await t.test('leaving a typed form asks first, by the arrow or the back button', async () => {
     const { page, ...phone } = await open({ as: 'grower' });
     await phone.tab('LeafBook').click();
+    await page.getByTestId('screen-Home').waitFor({ state: 'hidden' });
     await phone.button('leafBook.add').click();
     await phone.field('leafBook.weight').fill('12');
 

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TabContext, useDeclared } from '../components/declared';
 import { useAccount } from '../redux/hooks';
 import ScreenBoundary from './ScreenBoundary';
@@ -9,11 +11,19 @@ const { Navigator, Screen } = createBottomTabNavigator();
 
 const OPTIONS = { headerShown: false };
 
-const asTab = ({ children }) => (
-  <TabContext.Provider value>
-    <ScreenBoundary>{children}</ScreenBoundary>
-  </TabContext.Provider>
-);
+const Tab = ({ children }) => {
+  // In a browser a tab that is behind another would still take the keyboard's focus.
+  const isBehind = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <TabContext.Provider value>
+      <View style={[styles.tab, isBehind && styles.behind]}>
+        <ScreenBoundary>{children}</ScreenBoundary>
+      </View>
+    </TabContext.Provider>
+  );
+};
+
+const asTab = ({ children }) => <Tab>{children}</Tab>;
 
 const drawBar = (props) => <TabBar {...props} />;
 
@@ -30,5 +40,10 @@ const RoleTabs = () => {
     </Navigator>
   );
 };
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  behind: { visibility: 'hidden' },
+});
 
 export default RoleTabs;
