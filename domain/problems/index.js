@@ -9,6 +9,7 @@ import link from './link.js';
 import protocol from './protocol.js';
 import registry from './registry.js';
 import requests from './requests.js';
+import spreadsheets from './spreadsheets.js';
 
 /** Every problem code, with its HTTP status and its sentence in each language. */
 export default {
@@ -23,4 +24,5 @@ export default {
   ...protocol,
   ...registry,
   ...requests,
+  ...spreadsheets,
 };

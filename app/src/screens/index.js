@@ -3,5 +3,6 @@ export { default as entry } from './entry';
 export { default as guide } from './guide';
 export { default as home } from './home';
 export { default as leafBook } from './leafBook';
+export { default as registryImport } from './registryImport';
 export { default as sync } from './sync';
 export { default as weighing } from './weighing';

@@ -2,6 +2,7 @@
 import { NativeModules, Platform } from 'react-native';
 import { camera as mockCamera } from './camera';
 import { datePicker } from './datePicker';
+import { documents } from './documents';
 import { location } from './location';
 import { network } from './network';
 import { nfc } from './nfc';
@@ -14,6 +15,7 @@ Object.assign(NativeModules, {
   NfcManager: nfc.nativeModule,
   RNCGeolocation: location.nativeModule,
   RNDatePicker: datePicker.nativeModule,
+  RNDocumentPicker: documents.nativeModule,
   RNShare: printer.shareModule,
   RNAsyncStorage: storage.nativeModule,
   RNCConfigModule: { getConfig: () => ({ config: {} }) },
@@ -41,4 +43,7 @@ delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 
 // React Navigation's stack still uses InteractionManager, which warns in every test file.
-jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default: () => {} }));
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default: () => {},
+}));

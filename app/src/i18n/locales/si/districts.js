@@ -1,27 +1,3 @@
-export default {
-  Ratnapura: 'රත්නපුර',
-  Galle: 'ගාල්ල',
-  Matara: 'මාතර',
-  Kalutara: 'කළුතර',
-  Kegalle: 'කෑගල්ල',
-  Kandy: 'මහනුවර',
-  Matale: 'මාතලේ',
-  'Nuwara Eliya': 'නුවරඑළිය',
-  Badulla: 'බදුල්ල',
-  Hambantota: 'හම්බන්තොට',
-  Colombo: 'කොළඹ',
-  Kurunegala: 'කුරුණෑගල',
-  Monaragala: 'මොණරාගල',
-  Gampaha: 'ගම්පහ',
-  Jaffna: 'යාපනය',
-  Kilinochchi: 'කිලිනොච්චිය',
-  Mannar: 'මන්නාරම',
-  Vavuniya: 'වවුනියාව',
-  Mullaitivu: 'මුලතිව්',
-  Batticaloa: 'මඩකලපුව',
-  Ampara: 'අම්පාර',
-  Trincomalee: 'ත්‍රිකුණාමලය',
-  Puttalam: 'පුත්තලම',
-  Anuradhapura: 'අනුරාධපුරය',
-  Polonnaruwa: 'පොළොන්නරුව',
-};
+import districtNames from '@tea-grower/domain/districtNames';
+
+export default districtNames.si;

@@ -1,27 +1,3 @@
-export default {
-  Ratnapura: 'இரத்தினபுரி',
-  Galle: 'காலி',
-  Matara: 'மாத்தறை',
-  Kalutara: 'களுத்துறை',
-  Kegalle: 'கேகாலை',
-  Kandy: 'கண்டி',
-  Matale: 'மாத்தளை',
-  'Nuwara Eliya': 'நுவரெலியா',
-  Badulla: 'பதுளை',
-  Hambantota: 'அம்பாந்தோட்டை',
-  Colombo: 'கொழும்பு',
-  Kurunegala: 'குருநாகல்',
-  Monaragala: 'மொனராகலை',
-  Gampaha: 'கம்பஹா',
-  Jaffna: 'யாழ்ப்பாணம்',
-  Kilinochchi: 'கிளிநொச்சி',
-  Mannar: 'மன்னார்',
-  Vavuniya: 'வவுனியா',
-  Mullaitivu: 'முல்லைத்தீவு',
-  Batticaloa: 'மட்டக்களப்பு',
-  Ampara: 'அம்பாறை',
-  Trincomalee: 'திருகோணமலை',
-  Puttalam: 'புத்தளம்',
-  Anuradhapura: 'அநுராதபுரம்',
-  Polonnaruwa: 'பொலன்னறுவை',
-};
+import districtNames from '@tea-grower/domain/districtNames';
+
+export default districtNames.ta;
