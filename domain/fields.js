@@ -76,6 +76,9 @@ export const kilograms = (options) => decimal({ places: 2, max: 20_000, ...optio
 
 export const rupees = (options) => decimal({ places: 2, max: 10_000_000, ...options });
 
+/** A sum of kilograms or rupees. It may be negative, and the limit on one entry does not apply. */
+export const signedTotal = (options) => decimal({ places: 2, min: -1e13, max: 1e13, ...options });
+
 const degrees = (limit) => (options) =>
   field('real', z.number('not_a_number').gte(-limit, 'out_of_range').lte(limit, 'out_of_range'), {
     params: { min: -limit, max: limit },

@@ -6,6 +6,7 @@ import lands from './lands.js';
 import leaf from './leaf.js';
 import leafBook from './leafBook.js';
 import link from './link.js';
+import money from './money.js';
 import protocol from './protocol.js';
 import registry from './registry.js';
 import requests from './requests.js';
@@ -21,6 +22,7 @@ export default {
   ...leaf,
   ...leafBook,
   ...link,
+  ...money,
   ...protocol,
   ...registry,
   ...requests,

@@ -1,13 +1,19 @@
 import availability from './availability.js';
 import bagEmptyings from './bagEmptyings.js';
 import bags from './bags.js';
+import budgets from './budgets.js';
 import businesses from './businesses.js';
 import centers from './centers.js';
+import expenses from './expenses.js';
 import factories from './factories.js';
 import growers from './growers.js';
+import income from './income.js';
 import lands from './lands.js';
 import joinRequests from './joinRequests.js';
 import leafEntries from './leafEntries.js';
+import payoutRuns from './payoutRuns.js';
+import payouts from './payouts.js';
+import prices from './prices.js';
 import ratings from './ratings.js';
 import requests from './requests.js';
 import routes from './routes.js';
@@ -21,13 +27,19 @@ export default {
   availability,
   bagEmptyings,
   bags,
+  budgets,
   businesses,
   centers,
+  expenses,
   factories,
   growers,
+  income,
   lands,
   joinRequests,
   leafEntries,
+  payoutRuns,
+  payouts,
+  prices,
   ratings,
   requests,
   routes,

@@ -1,9 +1,11 @@
+import { isBuyer } from '../../domain/roles.js';
 import { changedFields } from '../../domain/sameValue.js';
 import { APP_MARK, CLOCK_TOLERANCE_MS, idsAtStake, packRows } from '../../domain/wire.js';
 import { loadActor, requireActive } from '../accounts/actor.js';
 import { readHead } from '../store/history.js';
 import applyBatch, { mayDeliver } from './applyBatch.js';
 import { openCursor, sealCursor } from './cursor.js';
+import noteEmptiedQueue from './noteEmptiedQueue.js';
 import pullPage, { countUnread, keyOf, sortByView } from './pullPage.js';
 
 const LOST_CURSOR = ['history_restored', 'cursor_invalid'];
@@ -55,6 +57,9 @@ export default async (store, sender, request, log) => {
 
   // The head is read before any record, so that nothing sent is older than the cursor claims.
   const head = await readHead(store.db);
+  if (isBuyer(sender) && !request.unsent && unsaved.every(({ state }) => state === 'refused')) {
+    await noteEmptiedQueue(store, sender.id, head.epoch);
+  }
   const reader = store.read();
   const actor = await loadActor(reader, sender.id);
   const touched = touchedBy(reader, applied);

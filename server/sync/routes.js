@@ -18,6 +18,7 @@ const input = {
   limit: count({ min: 1, max: MAX_PAGE, initial: 1000 }),
   count: flag(),
   resent: flag(),
+  unsent: flag(),
   changes: field('json', z.array(run, 'bad_request'), { initial: [] }),
 };
 

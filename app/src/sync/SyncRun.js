@@ -52,6 +52,12 @@ export default class SyncRun {
     });
   }
 
+  /** Whether the queue holds more for the server than this batch. The office asks before it pays. */
+  #leavesUnsent(batch) {
+    const sent = new Set(batch.map(({ key }) => key));
+    return this.replica.overlay.entries.some((entry) => !sent.has(entry.key) && !isRefused(entry));
+  }
+
   async #post(batch) {
     const { cursor, firstDownloadDone, recovery } = this.replica.disk.meta;
     const isLong = !firstDownloadDone || recovery || this.#done > 0;
@@ -61,6 +67,7 @@ export default class SyncRun {
       limit: this.pace.pageSize(),
       count: (isLong && this.#hasMore && this.#toReceive === 0) || undefined,
       resent: batch[0]?.resent || undefined,
+      unsent: this.#leavesUnsent(batch) || undefined,
       changes: batch.length > 0 ? packChanges(batch) : undefined,
     };
     try {

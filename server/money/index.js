@@ -1,0 +1,5 @@
+import resources from './resources.js';
+import routes from './routes.js';
+import sample from './sample.js';
+
+export default { resources, routes, sample };

@@ -1,0 +1,90 @@
+import multipart from '@fastify/multipart';
+import { count, instant, month, signedTotal } from '../../domain/fields.js';
+import { parseFields } from '../../domain/parseFields.js';
+import Problem from '../../domain/Problem.js';
+import { paidRunFields } from '../../domain/records/payoutRuns.js';
+import { OFFICE_ROLES } from '../../domain/roles.js';
+import { loadActor, requireActive } from '../accounts/actor.js';
+import { languageOf } from '../http/errors.js';
+import preview from './preview.js';
+import { confirmRuns, recoverFromFile, recoverFromTotal } from './recovery.js';
+import { generatePayouts } from './runs.js';
+import { unsealRun } from './runSeal.js';
+import { ledgerFile, runFile } from './sheets.js';
+
+const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+const MAX_FILE_BYTES = 10 * 1024 * 1024;
+
+const OF_MONTH = { month: month() };
+const OF_RUN = { ...OF_MONTH, run: count({ max: 10_000 }) };
+
+const requireRight = (actor, right) => {
+  requireActive(actor);
+  if (!actor[right]) throw new Problem('forbidden');
+  return actor;
+};
+
+const addExports = (app) => {
+  const addExport = (url, summary, fields, makeFile) =>
+    app.get(url, { config: { access: OFFICE_ROLES, summary } }, async (request, reply) => {
+      const query = parseFields(fields, { ...request.query, run: Number(request.query.run) });
+      const file = await makeFile(app.store, request.actor, query, languageOf(request));
+      const name = [url.split('/')[1], ...Object.values(query)].join('-');
+      reply.type(XLSX).header('content-disposition', `attachment; filename="${name}.xlsx"`);
+      return file;
+    });
+  addExport('/ledger/export', 'The ledger of `?month=` as xlsx', OF_MONTH, ledgerFile);
+  addExport('/payouts/export', 'The payouts of `?month=&run=` as xlsx', OF_RUN, runFile);
+};
+
+export default async (app) => {
+  const { store } = app;
+  const route = (summary, input) => ({ config: { access: ['factory'], summary, input } });
+
+  /** Runs `work` as the account stands inside the transaction, if it has a right. */
+  const writeWith = (right, work) => (request) =>
+    store.write(async (tx) => {
+      const actor = requireRight(await loadActor(tx, request.actor.id), right);
+      const { run = null, payouts = [] } = (await work(tx, actor, request.input)) ?? {};
+      return {
+        run: run && store.resources.payoutRuns.show(run, actor),
+        items: payouts.map((payout) => store.resources.payouts.show(payout, actor)),
+      };
+    });
+
+  addExports(app);
+  app.get('/payouts/preview', route('What the next run of `?month=` would hold'), (request) =>
+    preview(store.read(), request.actor, parseFields(OF_MONTH, request.query).month),
+  );
+  app.post(
+    '/payouts',
+    route('Generate a month’s next run of payouts', {
+      ...OF_MONTH,
+      expectedLkr: signedTotal({ optional: true }),
+    }),
+    writeWith('canPay', generatePayouts),
+  );
+
+  await app.register(multipart, { limits: { files: 1, fileSize: MAX_FILE_BYTES } });
+  app.post(
+    '/payouts/recover-file',
+    route('After a restore, put back a paid run from its exported multipart `file`'),
+    async (request) => {
+      requireRight(request.actor, 'isAdmin');
+      const file = request.isMultipart() && (await request.file());
+      if (!file) throw new Problem('required', { field: 'file' });
+      const run = await unsealRun(store.secret, await file.toBuffer());
+      return writeWith('isAdmin', (tx, actor) => recoverFromFile(tx, actor, run))(request);
+    },
+  );
+  app.post(
+    '/payouts/recover',
+    route('After a restore, put back a paid run by its total', paidRunFields),
+    writeWith('isAdmin', recoverFromTotal),
+  );
+  app.post(
+    '/payouts/confirm',
+    route('After a restore, confirm that every paid run is recorded', { restoredAt: instant() }),
+    writeWith('isAdmin', confirmRuns),
+  );
+};
