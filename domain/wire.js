@@ -1,4 +1,5 @@
 import { MINUTE_MS } from './calendar.js';
+import { sumOf } from './decimal.js';
 import Problem from './Problem.js';
 import { sameValue } from './sameValue.js';
 
@@ -65,8 +66,19 @@ export const packChanges = (changes) =>
     })),
   );
 
+// What a run says once stands in each of its rows, so a small batch could unpack to a huge one.
+const MAX_REPEATED_LENGTH = 2_000_000;
+
+const repeatedLength = ({ count, same, each }) =>
+  count * JSON.stringify([same, Object.keys(each)]).length;
+
 export const unpackChanges = (runs) => {
-  if (runs.reduce((total, run) => total + run.count, 0) > MAX_BATCH) throw new Problem('too_big');
+  if (
+    sumOf(runs, (run) => run.count) > MAX_BATCH ||
+    sumOf(runs, repeatedLength) > MAX_REPEATED_LENGTH
+  ) {
+    throw new Problem('too_big');
+  }
   return unpackRows(runs).map(({ $kind, $op, $id, $key, $madeAt, $doubted, ...fields }) => ({
     kind: $kind,
     op: $op,

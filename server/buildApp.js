@@ -7,6 +7,7 @@ import { DEMO_INFO } from './demo/accounts.js';
 import { answerError } from './http/errors.js';
 import addGuards from './http/guards.js';
 import addOpenApi from './http/openapi.js';
+import addRateLimit from './http/rateLimit.js';
 import webApp from './http/webApp.js';
 import recordRoutes from './records/routes.js';
 import { readHead } from './store/history.js';
@@ -24,6 +25,7 @@ const KEEP_ALIVE_MS = 120_000;
 export default async (store, settings = {}) => {
   const app = Fastify({
     logger: settings.logger ?? false,
+    trustProxy: settings.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     keepAliveTimeout: KEEP_ALIVE_MS,
     exposeHeadRoutes: false,
@@ -42,6 +44,7 @@ export default async (store, settings = {}) => {
     onInvalidRequestPayload: () => new Problem('bad_request'),
   });
   addGuards(app);
+  await addRateLimit(app);
   await addOpenApi(app);
 
   app.get(

@@ -9,7 +9,7 @@ import users from '../../domain/records/users.js';
 import passOnAccount from '../accounts/passOnAccount.js';
 import { issueResetCode } from '../accounts/passwordRoutes.js';
 import { issueSetupLink } from '../accounts/setup.js';
-import { dataOption, withStore } from './dataFolder.js';
+import { dataOption, locationOf, withStore } from './dataFolder.js';
 import OperatorError from './OperatorError.js';
 
 const parsePhone = (typed) => {
@@ -67,7 +67,11 @@ const addFactory = new Command('add-factory')
   .option('--url <address>', 'where people open the server', parseAddress, 'http://127.0.0.1:3000')
   .addOption(dataOption())
   .action(async (options) => {
-    const link = await withStore(options, (store) => issueSetupLink(store, options.url));
+    const link = await withStore(
+      options,
+      (store) => issueSetupLink(store, options.url),
+      locationOf,
+    );
     console.log(`Give this link to the factory’s admin. It works once, within a day:\n${link}`);
   });
 

@@ -3,8 +3,20 @@ import { issueFirstSetupLink } from '../accounts/setup.js';
 import buildApp from '../buildApp.js';
 import { DEMO_INFO } from '../demo/accounts.js';
 import fillDemo from '../demo/fillDemo.js';
-import { dataOption, openData } from './dataFolder.js';
+import openStore from '../store/openStore.js';
+import { resources } from '../subjects.js';
+import { dataOption, locationOf } from './dataFolder.js';
 import OperatorError from './OperatorError.js';
+import { trustedProxies, weatherUrl } from './settings.js';
+
+// A database's error can quote a whole row, so only these parts of one are logged.
+const LOGGER = {
+  level: 'warn',
+  serializers: { err: ({ name, code, message, stack }) => ({ name, code, message, stack }) },
+};
+
+// How long calls under way get to finish. Phones send again what was cut off.
+const STOP_GRACE_MS = 5000;
 
 const parsePort = (text) => {
   if (!/^\d+$/.test(text) || Number(text) > 65535)
@@ -33,13 +45,24 @@ const prepareData = async (store, demo) => {
 
 const serve = async (options) => {
   const { port, host, demo } = options;
-  const store = await openData(options);
-  const app = await buildApp(store, { demo, logger: { level: 'warn' } });
+  const settings = {
+    demo,
+    logger: LOGGER,
+    trustedProxies: trustedProxies(),
+    weatherUrl: weatherUrl(),
+  };
+  const store = await openStore(locationOf(options), resources);
+  const app = await buildApp(store, settings);
   app.addHook('onClose', store.close);
+  const stop = () => {
+    setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
+    return app.close();
+  };
   try {
     await prepareData(store, demo);
     const address = await app.listen({ port, host });
     const setupLink = await issueFirstSetupLink(store, address);
+    for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, stop);
     console.log(`Tea Grower is running. Open ${address}`);
     if (setupLink)
       console.log(`There is no factory yet. This link creates the first, once:\n${setupLink}`);
@@ -51,7 +74,6 @@ const serve = async (options) => {
     await app.close();
     throw error;
   }
-  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => app.close());
 };
 
 export default new Command('serve')
@@ -60,4 +82,8 @@ export default new Command('serve')
   .option('--host <h>', 'the address to listen on', '127.0.0.1')
   .addOption(dataOption())
   .option('--demo', 'use a sample district, in a folder of its own (default: "demo-data")')
+  .addHelpText(
+    'after',
+    '\nSettings from the environment: DATABASE_URL, WEATHER_URL, TRUSTED_PROXIES',
+  )
   .action(serve);

@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 
 const sqliteDialect = (file) => {
   const database = new Sqlite(file);
@@ -19,10 +20,10 @@ const postgresDialect = (connectionString) => {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types });
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
   // The pool drops an idle connection that breaks; unheard, the event would end the process.
   pool.on('error', () => {});
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool, cursor: Cursor });
 };
 
 /** Connects to PostgreSQL at `url` if there is one, or else to the SQLite `file`. */
