@@ -53,7 +53,7 @@ export const rememberedMeasure = (deliveries, latest) => ({
 });
 
 /** The middle gross weight of a grower's last few deliveries, or null while there are too few. */
-export const usualGrossKg = (deliveries) => {
+const usualGrossKg = (deliveries) => {
   if (deliveries.length < LEAST_DELIVERIES) return null;
   const weights = deliveries.slice(0, HABIT_DELIVERIES).map(({ grossKg }) => grossKg);
   return weights.sort((one, other) => one - other)[Math.floor(weights.length / 2)];

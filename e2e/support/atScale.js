@@ -5,12 +5,15 @@ export default (phone) => {
     receipt: page.getByTestId('receipt').filter({ visible: true }),
     saveButton: page.getByTestId('save-weighing'),
 
-    /** Goes from the home to the weighing screen, once the growers have arrived. */
-    async open() {
-      await page
+    /** Waits on the home until the first download is whole. */
+    ready: () =>
+      page
         .getByTestId('today-kg')
         .getByText(/\d\.\d/)
-        .waitFor();
+        .waitFor(),
+    /** Goes from the home to the weighing screen, once the growers have arrived. */
+    async open() {
+      await scale.ready();
       await page.getByTestId('weigh').click();
       await page.getByTestId('scan-panel').waitFor();
     },
@@ -28,6 +31,14 @@ export default (phone) => {
     async fill(values) {
       for (const [name, value] of Object.entries(values))
         await page.getByTestId(name).fill(`${value}`);
+    },
+    /** Saves a weight that the sample's history makes unusual on some days of the month only. */
+    async saveAnyway() {
+      const yes = phone.button('weighing.doubt.save');
+      await scale.saveButton.click();
+      await yes.or(scale.receipt).waitFor();
+      if (await yes.isVisible()) await yes.click();
+      await scale.receipt.waitFor();
     },
     async save() {
       await scale.saveButton.click();

@@ -14,7 +14,8 @@ const { colors, space } = theme;
 /**
  * The frame of every screen. The content scrolls, padded and spaced, unless `scroll={false}` leaves
  * that to a list. `toolbar` stays under the title and `footer` at the bottom. `band` is drawn on the
- * blue band, and scrolls away with the content. `wide` uses more of a desktop.
+ * blue band, and scrolls away with the content. `wide` uses more of a desktop. `blue` colours
+ * the title line alone.
  */
 const Screen = ({
   title,
@@ -25,6 +26,7 @@ const Screen = ({
   footer,
   scroll = true,
   wide,
+  blue,
   scrollRef,
   children,
 }) => {
@@ -40,7 +42,7 @@ const Screen = ({
         { paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <View style={[isBlue && styles.blue, { paddingTop: top }]}>
+      <View style={[(isBlue || blue) && styles.blue, { paddingTop: top }]}>
         <Column wide={wide}>
           <Header title={title} leading={leading} actions={actions} />
           {toolbar && <View style={styles.onBand}>{toolbar}</View>}

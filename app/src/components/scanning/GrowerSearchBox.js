@@ -10,6 +10,7 @@ const GrowerSearchBox = ({ scanner: { query, setQuery, growerIndex, choose, onSc
   const submit = ({ nativeEvent: { text = query } }) => {
     if (text.trim() === '') return;
     if (CODE_START.test(text)) {
+      setQuery('');
       onScan({ text });
       return;
     }

@@ -54,14 +54,22 @@ export const ScanToggle = ({ scanner }) => (
 const ScanPanel = ({ scanner, title, compact }) => {
   const t = useT();
   const { camera, problem } = scanner;
-  if (scanner.isSearching && !compact) return <GrowerResults scanner={scanner} />;
+  const refusal = problem && <Notice tone='error' message={t.problem(problem)} />;
+  if (scanner.isSearching && !compact) {
+    return (
+      <View>
+        {refusal}
+        <GrowerResults scanner={scanner} />
+      </View>
+    );
+  }
 
   const { icon, hint, remedy } = guidanceFor(scanner, t);
   const size = compact ? 72 : 200;
   const align = compact ? undefined : 'center';
   return (
     <View style={[styles.panel, !compact && styles.full]} testID='scan-panel'>
-      {problem && <Notice tone='error' message={t.problem(problem)} />}
+      {refusal}
       <View style={compact ? styles.strip : styles.target}>
         {icon && <Ripples icon={icon} size={size} />}
         {camera.isOn && (

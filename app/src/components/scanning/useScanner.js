@@ -35,7 +35,7 @@ export default ({ onGrower, onBag, enabled = true }) => {
     const outcome = handOver(found);
     const isRefused = outcome instanceof Problem;
     setProblem(isRefused ? outcome : null);
-    setQuery('');
+    if (!isRefused) setQuery('');
     (isRefused ? buzzWarning : buzz)();
   };
 
@@ -76,7 +76,10 @@ export default ({ onGrower, onBag, enabled = true }) => {
     clearProblem: () => setProblem(null),
     growerIndex,
     query,
-    setQuery,
+    setQuery: (text) => {
+      setQuery(text);
+      setProblem(null);
+    },
     isSearching: query.trim() !== '',
     choose: (grower) => accept({ grower }),
     onScan,

@@ -29,13 +29,13 @@ const NetLine = ({ steps }) => {
   const grossKg = steps && t.number(sumOf([steps.leafKg, steps.tareKg]));
   return (
     <View style={styles.net}>
-      <Text color='muted' style={styles.shrink}>
+      <Text variant='small' color='muted' style={styles.shrink}>
         {steps && `${grossKg} − ${t.number(steps.tareKg)} − ${t.number(steps.deductionKg)}`}
       </Text>
       <View style={styles.netValue}>
         <Text>{t('weighing.net')}</Text>
         <Text variant='figure' testID='net-kg'>
-          {steps ? t.kg(steps.netKg) : '—'}
+          {steps ? t.number(steps.netKg, 1) : '—'}
         </Text>
       </View>
     </View>
@@ -62,6 +62,7 @@ const MeasureScreen = ({
   const { steps, problems, keypad, field } = useMeasureForm(form);
   return (
     <Screen
+      blue
       actions={actions}
       leading={
         <>
@@ -136,7 +137,7 @@ const MeasureScreen = ({
 
 const styles = StyleSheet.create({
   // The form gives up the screen's usual margins to fit above the keypad on a small phone.
-  form: { gap: space.sm, marginTop: -space.sm, marginBottom: -space.md },
+  form: { gap: space.sm, marginBottom: -space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   third: { flexGrow: 1, flexBasis: withText(84) },
   grades: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -6,7 +6,7 @@ import Text from '../Text';
 const { colors, radius, space } = theme;
 
 /** A labelled number that takes the Keypad's keys or a real keyboard's, and opens no other. */
-const NumberBox = ({ label, isActive, isWrong, style, children, ...props }) => (
+const NumberBox = ({ label, isActive, isWrong, style, ...props }) => (
   <View style={[styles.field, style]}>
     <Text variant='small' color={isWrong ? 'error' : 'muted'} aria-hidden>
       {label}
@@ -22,13 +22,12 @@ const NumberBox = ({ label, isActive, isWrong, style, children, ...props }) => (
         style={styles.input}
         {...props}
       />
-      {children}
     </View>
   </View>
 );
 
 const styles = StyleSheet.create({
-  field: { justifyContent: 'flex-end' },
+  field: { justifyContent: 'flex-end', gap: 2 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

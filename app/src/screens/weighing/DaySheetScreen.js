@@ -79,7 +79,12 @@ const DaySheetScreen = ({ navigation }) => {
       loading={loading}
       emptyIcon='scale'
       emptyHint={t('weighing.day.empty')}
-      add={{ label: t('weighing.weigh'), onPress: () => navigation.navigate('Weigh') }}
+      add={
+        rows.length === 0 && {
+          label: t('weighing.weigh'),
+          onPress: () => navigation.navigate('Weigh'),
+        }
+      }
       renderRow={(weighing) => (
         <WeighingRow
           weighing={weighing}

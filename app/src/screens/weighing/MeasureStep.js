@@ -6,9 +6,7 @@ import { useT } from '../../i18n';
 import LinkedBags from './LinkedBags';
 import { isBegun } from './useEntry';
 
-const MeasureStep = ({
-  round: { entry, isResumed, typed, usualKg, scanner, change, save, cancel },
-}) => {
+const MeasureStep = ({ round: { entry, isResumed, typed, scanner, change, save, cancel } }) => {
   const t = useT();
   const { name, leafBookNo } = entry.grower;
 
@@ -22,14 +20,10 @@ const MeasureStep = ({
     if (!isBegun(entry) || (await confirm(question))) cancel();
   };
 
-  const facts = [
-    leafBookNo && t('scanning.book', { number: leafBookNo }),
-    usualKg && t('weighing.usually', { kg: t.kg(usualKg) }),
-  ];
   return (
     <MeasureScreen
       title={name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={leafBookNo && t('scanning.book', { number: leafBookNo })}
       actions={<IconButton icon='close' label={t('weighing.cancel')} onPress={askToCancel} />}
       notice={
         <>

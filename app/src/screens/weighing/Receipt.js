@@ -105,7 +105,7 @@ const Receipt = ({ weighing: stored }) => {
 
 const styles = StyleSheet.create({
   receipt: { gap: theme.space.md },
-  facts: { gap: theme.space.sm, paddingHorizontal: theme.space.lg },
+  facts: { gap: theme.space.sm, marginBottom: theme.space.sm },
 });
 
 export default Receipt;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import { useT } from '../../i18n';
@@ -6,24 +7,28 @@ import { useAccount } from '../../redux/hooks';
 import theme from '../../themes';
 
 const stateOf = ({ sync, voided, review }, isOwn, t) => {
-  if (sync && sync.state !== 'waiting')
-    return ['alert-circle', 'error', t(`shared.sync.${sync.state}`)];
-  if (voided) return ['close-circle', 'error', t('weighing.receipt.voided')];
-  if (review) return ['clock-alert', 'waiting', t('weighing.review.pending')];
-  if (sync) return ['clock-check', 'waiting', t('weighing.receipt.waiting')];
-  return ['check-circle', 'good', t(isOwn ? 'weighing.receipt.verified' : 'weighing.receipt.sent')];
+  if (sync && sync.state !== 'waiting') return ['error', t(`shared.sync.${sync.state}`)];
+  if (voided) return ['error', t('weighing.receipt.voided')];
+  if (review) return ['waiting', t('weighing.review.pending')];
+  if (sync) return ['waiting', t('weighing.receipt.waiting')];
+  return ['good', t(isOwn ? 'weighing.receipt.verified' : 'weighing.receipt.sent')];
 };
 
 /** Whose leaf it was, and where the weighing stands. */
 const ReceiptHead = ({ name, weighing }) => {
   const t = useT();
-  const [icon, color, label] = stateOf(weighing, useAccount().role === 'grower', t);
+  const [tone, label] = stateOf(weighing, useAccount().role === 'grower', t);
+  const isVoid = tone === 'error';
   return (
     <View style={styles.head}>
-      <Icon name={icon} color={color} size={48} />
+      <Icon
+        name={isVoid ? 'close-circle' : 'check-circle'}
+        color={isVoid ? 'error' : 'good'}
+        size={48}
+      />
       <View style={styles.words} role='status'>
         <Text variant='title'>{name}</Text>
-        <Text color={color}>{label}</Text>
+        <Badge tone={tone} label={label} />
       </View>
     </View>
   );

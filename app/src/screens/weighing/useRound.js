@@ -8,7 +8,6 @@ import {
   latestWeighing,
   recentPeriods,
   rememberedMeasure,
-  usualGrossKg,
 } from '@tea-grower/domain/weighingHabits';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import useGrowerIndex from '../../components/scanning/useGrowerIndex';
@@ -85,7 +84,6 @@ export default (askedGrowerId) => {
     entry,
     isResumed,
     typed,
-    usualKg: deliveries && usualGrossKg(deliveries),
     saved,
     change,
     save,

@@ -1,4 +1,3 @@
-import { monthOf } from '@tea-grower/domain/calendar';
 import { receiptNumber } from '@tea-grower/domain/receipt';
 import { weightSteps } from '@tea-grower/domain/weight';
 
@@ -25,10 +24,7 @@ export default (weighing, monthKg, t) => {
     ]),
     net: { label: t('weighing.receipt.net'), value: t.kg(netKg) },
     facts: linesOf([
-      [
-        t('weighing.receipt.monthSoFar', { month: t.month(monthOf(weighing.at)) }),
-        monthKg !== null && t.kg(monthKg),
-      ],
+      [t('weighing.receipt.monthSoFar'), monthKg !== null && t.kg(monthKg)],
       [t('weighing.receipt.number'), receiptNumber(weighing.id)],
       [t('common.date'), t.dateTime(weighing.at)],
       [t('weighing.receipt.book'), weighing.leafBookNo],
