@@ -51,7 +51,7 @@ test('acceptance check 5: a weighing made offline is queued, syncs once, and is 
     .getByTestId('screen-LeafBook')
     .getByRole('button')
     .filter({ hasText: grower.t.kg(47.5) });
-  await rows.filter({ hasText: grower.t('leafBook.verified') }).waitFor();
+  await rows.filter({ hasText: grower.t('leafBook.standing.verified') }).waitFor();
   assert.equal(await rows.count(), 1);
   await rows.click();
   await grower.showing(number).waitFor();

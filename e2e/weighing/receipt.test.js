@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, addDays, dayOf, today } from '../../domain/calendar.js';
+import Problem from '../../domain/Problem.js';
 import { receiptNumber } from '../../domain/receipt.js';
 import { translatorFor } from '../support/translations.js';
 import gateWorld from './gateWorld.js';
@@ -76,10 +77,12 @@ test('a weighing is voided and entered again offline, and the day sheet counts o
 test('a refused weighing is corrected and sent again', async (t) => {
   const { server, anoma, atGate, arrived } = await gateWorld(t);
   const gate = await atGate();
-  server.faults.refuse = () => 'grower_not_yours';
+  server.faults.beforeCreate = () => {
+    throw new Problem('grower_not_yours');
+  };
   await weigh(gate, anoma, '21');
   await gate.button('weighing.correct.open').waitFor();
-  server.faults.refuse = null;
+  server.faults.beforeCreate = null;
   await gate.button('weighing.correct.open').click();
   await gate.button('sync.attention.correct').click();
   await gate.fill({ grossKg: 22 });

@@ -117,10 +117,13 @@ const withCallback =
       );
   };
 
+export const answeringLater = (plain) =>
+  Object.fromEntries(Object.entries(plain).map(([name, method]) => [name, withCallback(method)]));
+
 /** The phone's NFC radio, as a test handles it. */
 export const nfc = {
   nativeModule: {
-    ...Object.fromEntries(Object.entries(methods).map(([name, one]) => [name, withCallback(one)])),
+    ...answeringLater(methods),
     addListener() {},
     removeListeners() {},
   },
