@@ -1,4 +1,5 @@
-import { initialOf, parseFields } from './parseFields.js';
+import cachedBy from './cachedBy.js';
+import { entriesOf, initialOf, parseFields } from './parseFields.js';
 import Problem from './Problem.js';
 import { changedFields } from './sameValue.js';
 
@@ -36,7 +37,7 @@ export const parseChange = (kind, { op, fields }, before, now) =>
 
 /** The records that some values point to, as { field, kind, id, unseen }. */
 export const referencesOf = (fields, values) =>
-  Object.entries(fields)
+  entriesOf(fields)
     .filter(([name, type]) => type.refersTo && typeof values[name] === 'string')
     .map(([name, { refersTo, unseen }]) => ({
       field: name,
@@ -45,10 +46,18 @@ export const referencesOf = (fields, values) =>
       unseen,
     }));
 
+// Copies of one blank share its layout, which makes them far quicker to copy again.
+const blankOf = cachedBy((fields) =>
+  Object.fromEntries([
+    ['id', null],
+    ...entriesOf(fields).map(([name, type]) => [name, initialOf(type)]),
+  ]),
+);
+
 /** A record of a kind with every field present: those not given have their initial value. */
 export const withInitials = (fields, values) => {
-  const record = { id: values.id };
-  for (const [name, type] of Object.entries(fields)) record[name] = values[name] ?? initialOf(type);
+  const record = { ...blankOf(fields) };
+  for (const name of Object.keys(record)) record[name] = values[name] ?? record[name];
   return record;
 };
 
@@ -58,8 +67,9 @@ export const withInitials = (fields, values) => {
  */
 export const applyChange = (kind, { op, id }, values, before, context) => {
   const settle = (draft, earlier) => {
-    const record = { ...draft, ...kind.derive?.(draft, { ...context, before: earlier }) };
-    kind.check?.(record, { ...context, before: earlier });
+    const known = { ...context, before: earlier };
+    const record = { ...draft, ...kind.derive?.(draft, known) };
+    kind.check?.(record, known);
     return record;
   };
   if (op === 'create') return { record: settle(withInitials(kind.fields, { ...values, id })) };

@@ -1,7 +1,10 @@
+import cachedBy from './cachedBy.js';
 import Problem from './Problem.js';
 
 const isBlank = (value) =>
   value === undefined || value === null || (typeof value === 'string' && value.trim() === '');
+
+export const entriesOf = cachedBy(Object.entries);
 
 export const initialOf = (type) => type.initial ?? null;
 
@@ -26,7 +29,7 @@ export const parseFields = (fields, input, { now = new Date().toISOString(), par
   }
   const values = {};
   const problems = [];
-  for (const [name, type] of Object.entries(fields)) {
+  for (const [name, type] of entriesOf(fields)) {
     if (!type.derived && !(partial && input[name] === undefined)) {
       const parsed = parseValue(name, type, input[name], now);
       if (parsed instanceof Problem) problems.push(parsed);

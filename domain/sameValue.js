@@ -8,14 +8,18 @@ const sortKeys = (key, value) =>
     : value;
 
 /** JSON that is the same for equal values, whatever their key order and null fields. */
-export const canonicalJson = (value) => JSON.stringify(value, sortKeys);
+export const canonicalJson = (value) =>
+  JSON.stringify(value, typeof value === 'object' ? sortKeys : undefined);
 
 export const sameValue = (a, b) =>
   a === b ||
   (typeof a === 'object' && typeof b === 'object' && canonicalJson(a) === canonicalJson(b));
 
 /** The fields of `next` whose values differ from those in `before`. */
-export const changedFields = (before, next) =>
-  Object.fromEntries(
-    Object.entries(next).filter(([name, value]) => !sameValue(before[name], value)),
-  );
+export const changedFields = (before, next) => {
+  const changed = {};
+  for (const name of Object.keys(next)) {
+    if (!sameValue(before[name], next[name])) changed[name] = next[name];
+  }
+  return changed;
+};

@@ -1,31 +1,12 @@
-import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect } from 'kysely';
-import pg from 'pg';
-import Cursor from 'pg-cursor';
+import { Kysely } from 'kysely';
+import openPostgres from './postgres.js';
+import openSqlite from './sqlite.js';
 
-const sqliteDialect = (file) => {
-  const database = new Sqlite(file);
-  database.pragma('journal_mode = WAL');
-  // Factories lose power: a commit must be on the disk before it is acknowledged.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  const dialect = new SqliteDialect({ database });
-  // SQLite can migrate inside a transaction, though Kysely assumes not: a power cut must not halve one.
-  dialect.createAdapter = () =>
-    Object.defineProperty(new SqliteAdapter(), 'supportsTransactionalDdl', { value: true });
-  return dialect;
+/**
+ * Connects to PostgreSQL at `url` if there is one, or else to the SQLite `file`. Beside Kysely's own
+ * methods there is `insertRows(trx, table, rows)`, each database's quickest way to add many like rows.
+ */
+export default ({ url, file }) => {
+  const { dialect, insertRows } = url ? openPostgres(url) : openSqlite(file);
+  return Object.assign(new Kysely({ dialect }), { insertRows });
 };
-
-const postgresDialect = (connectionString) => {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
-  // The pool drops an idle connection that breaks; unheard, the event would end the process.
-  pool.on('error', () => {});
-  return new PostgresDialect({ pool, cursor: Cursor });
-};
-
-/** Connects to PostgreSQL at `url` if there is one, or else to the SQLite `file`. */
-export default ({ url, file }) =>
-  new Kysely({ dialect: url ? postgresDialect(url) : sqliteDialect(file) });

@@ -12,11 +12,11 @@ const bytesIn = (row) =>
     0,
   );
 
-const copyTable = async (from, to, table) => {
+const copyTable = async (from, table, insertRows) => {
   let rows = [];
   let bytes = 0;
   const flush = async () => {
-    if (rows.length > 0) await to.insertInto(table).values(rows).execute();
+    if (rows.length > 0) await insertRows(rows);
     rows = [];
     bytes = 0;
   };
@@ -35,7 +35,8 @@ export const copyToPostgres = async (sqlite, postgres) => {
   const tables = await tablesOf(sqlite);
   await postgres.transaction().execute(async (to) => {
     await sql`truncate ${sql.join(tables.map((table) => sql.table(table)))}`.execute(to);
-    for (const table of tables) await copyTable(sqlite, to, table);
+    for (const table of tables)
+      await copyTable(sqlite, table, (rows) => postgres.insertRows(to, table, rows));
   });
 };
 
@@ -48,7 +49,8 @@ export const copyFromPostgres = async (postgres, sqlite) => {
   await snapshot.execute((from) =>
     sqlite.transaction().execute(async (to) => {
       await to.deleteFrom('installation').execute();
-      for (const table of tables) await copyTable(from, to, table);
+      for (const table of tables)
+        await copyTable(from, table, (rows) => sqlite.insertRows(to, table, rows));
     }),
   );
 };

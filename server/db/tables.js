@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, SqliteAdapter } from 'kysely';
 
 /*
  * Column types for migrations, the same on both databases. A type ending in `?` may be null.
@@ -25,10 +25,16 @@ const addColumn = (table, [name, definition]) => {
   });
 };
 
+const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+
+/** A table keyed by several columns has small rows, which SQLite then keeps in the key's own tree. */
 export const createTable = (db, name, columns, key = ['id']) =>
   Object.entries(columns)
     .reduce(addColumn, db.schema.createTable(name))
     .addPrimaryKeyConstraint(`${name}_key`, key)
+    .$call((table) =>
+      key.length > 1 && isSqlite(db) ? table.modifyEnd(sql`without rowid`) : table,
+    )
     .execute();
 
 /** A table for a kind of record: its own columns, and those that sync keeps for every record. */

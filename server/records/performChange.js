@@ -1,4 +1,5 @@
 import { applyChange, inputFieldsOf, parseChange, referencesOf } from '../../domain/changes.js';
+import cachedBy from '../../domain/cachedBy.js';
 import Problem from '../../domain/Problem.js';
 import { canonicalJson } from '../../domain/sameValue.js';
 import { digest } from '../ids.js';
@@ -10,13 +11,22 @@ export const operationsOf = (resource) => ({
   ...resource.actions,
 });
 
-/** Tells a repeat of a change from another change under the same id or key. */
+const inputNamesOf = cachedBy((fields) =>
+  Object.keys(fields)
+    .filter((name) => !fields[name].derived)
+    .sort(),
+);
+
+/**
+ * Tells a repeat of a change from another change under the same id or key. It is stored, so it must
+ * come out the same in later releases: fields that were not sent play no part.
+ */
 export const fingerprintOf = (resource, { op, id, fields }) => {
-  const sent = Object.entries(inputFieldsOf(resource.kind, op)).map(([name, type]) => [
-    name,
-    type.derived ? undefined : fields[name],
-  ]);
-  return digest(canonicalJson([resource.name, op, id, Object.fromEntries(sent)]));
+  let text = `${resource.name} ${op} ${id}`;
+  for (const name of inputNamesOf(inputFieldsOf(resource.kind, op))) {
+    if ((fields[name] ?? null) !== null) text += ` ${name}=${canonicalJson(fields[name])}`;
+  }
+  return digest(text);
 };
 
 const findTarget = async (tx, actor, resource, rule, { op, id }) => {
@@ -80,10 +90,10 @@ export const performChange = async (tx, actor, change, delivery = {}) => {
   if (rule.allow && !rule.allow(context)) throw new Problem('forbidden');
   if (context.spawned && (await tx.getStored(change.kind, context.spawned.id)))
     throw new Problem('id_conflict');
-  const record = { ...context.record, ...(await rule.prepare?.(context)) };
+  const record = Object.assign(context.record, await rule.prepare?.(context), isCreate && origin);
 
   context.record = isCreate
-    ? tx.insert(change.kind, { ...record, ...origin })
+    ? tx.insert(change.kind, record)
     : await tx.update(change.kind, before.id, record);
   if (context.spawned) context.spawned = tx.insert(change.kind, { ...context.spawned, ...origin });
   if (rule.audited) tx.audit(actor, `${change.kind}.${change.op}`, context.record, context.values);

@@ -1,12 +1,12 @@
+import cachedBy from '../../domain/cachedBy.js';
 import { dayOf } from '../../domain/calendar.js';
 import { isOpenRequest, movedTo, OPEN_STATUSES } from '../../domain/requestStatus.js';
 
 // A batch of weighings looks up each centre's open requests once.
-const lookups = new WeakMap();
+const lookupsOf = cachedBy(() => new Map());
 
 const openRequestsOf = async (tx, centerId) => {
-  if (!lookups.has(tx)) lookups.set(tx, new Map());
-  const byCenter = lookups.get(tx);
+  const byCenter = lookupsOf(tx);
   if (!byCenter.has(centerId)) {
     const where = { targetId: centerId, kind: 'collection' };
     byCenter.set(

@@ -4,13 +4,16 @@ import { randomToken } from '../ids.js';
 import chunks from './chunks.js';
 import Reader from './Reader.js';
 
+const ROWS_AT_ONCE = 2000;
+
 /**
  * Writes records and publishes them to the feed that phones pull from. Writes are gathered and sent
  * together, before the next query or at the end, so a batch of 300 costs a handful of statements.
  */
 export default class Transaction extends Reader {
-  constructor(trx, resources, seq) {
+  constructor(trx, resources, seq, insertRows) {
     super(trx, resources);
+    this.insertRows = insertRows;
     this.seq = seq;
     this.now = new Date().toISOString();
     this.writeCount = 0;
@@ -20,7 +23,9 @@ export default class Transaction extends Reader {
 
   stage(kind, draft, before) {
     const resource = this.resources[kind];
-    const stamped = { ...draft, ...resource.stamp?.(draft, before, this.now) };
+    const stamped = resource.stamp
+      ? { ...draft, ...resource.stamp(draft, before, this.now) }
+      : draft;
     const record = withInitials(resource.columns, stamped);
     if (before && Object.keys(changedFields(before, record)).length === 0) return before;
     const key = `${kind}/${record.id}`;
@@ -46,7 +51,7 @@ export default class Transaction extends Reader {
     return this.update(kind, id, { deleted: true });
   }
 
-  /** Adds a row to a table that is not a kind of record. */
+  /** Adds a row, with every column given, to a table that is not a kind of record. */
   append(table, row) {
     if (!this.newRows.has(table)) this.newRows.set(table, []);
     this.newRows.get(table).push(row);
@@ -105,7 +110,7 @@ export default class Transaction extends Reader {
     for (const entry of this.unwritten.values()) await this.write(entry);
     this.unwritten.clear();
     for (const [table, rows] of this.newRows) {
-      for (const chunk of chunks(rows)) await this.db.insertInto(table).values(chunk).execute();
+      for (const chunk of chunks(rows, ROWS_AT_ONCE)) await this.insertRows(this.db, table, chunk);
     }
     this.newRows.clear();
   }

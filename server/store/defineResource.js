@@ -1,3 +1,4 @@
+import { withInitials } from '../../domain/changes.js';
 import { fromUnits, toUnits } from '../../domain/decimal.js';
 
 const SYNC_COLUMNS = {
@@ -30,7 +31,6 @@ const converter = (columns, direction) => {
 /** Joins a kind of record to the server's rules for it. docs/architecture.md lists the rules. */
 export default (kind, rules) => {
   const columns = { ...kind.fields, ...rules.internal, ...SYNC_COLUMNS };
-  const shownFields = ['id', ...Object.keys(kind.fields)];
   const channelsOf = (record) => [...new Set(rules.audience(record))].filter(Boolean);
   return {
     ...rules,
@@ -44,8 +44,7 @@ export default (kind, rules) => {
     isVisible: (record, actor) => rules.audience(record).some((name) => actor.channels.has(name)),
     /** The record as an account is shown it, with no internal fields. */
     show: (record, actor) => {
-      const shown = {};
-      for (const name of shownFields) shown[name] = record[name];
+      const shown = withInitials(kind.fields, record);
       return Object.assign(shown, rules.conceal?.(record, actor));
     },
   };

@@ -20,7 +20,7 @@ export default async (location, resources) => {
         .set({ id: 1 })
         .returning('seq')
         .executeTakeFirstOrThrow();
-      const tx = new Transaction(trx, resources, seq);
+      const tx = new Transaction(trx, resources, seq, db.insertRows);
       const result = await work(tx);
       await tx.flush();
       if (tx.seq !== seq) await trx.updateTable('installation').set({ seq: tx.seq }).execute();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { addMonths, thisMonth } from '../../domain/calendar.js';
 import { withDatabase } from '../db/backups.js';
 import client from './support/client.js';
 import { runCommand, serveInProcess } from './support/command.js';
@@ -33,21 +34,24 @@ test('a backup of a running server holds every row', async (t) => {
   assert.match((await runCommand(data, 'backup', file)).output, /already exists/);
 });
 
-test('after a restore, phones are told to resend', async (t) => {
+test('after a restore, phones are told, and a month paid since the backup is not paid again', async (t) => {
   const data = await sampleInstallation(t);
   const file = join(data.folder, 'nightly.sqlite');
+  const month = addMonths(thisMonth(), -1);
   const first = await serveInProcess(t, data);
   const session = await sessionAt(first.url, 'factory');
   await succeeds(data, 'backup', file);
 
   const before = client(first.url, session);
   const lost = await before.create('/weighings', someLeaf((await before.list('/growers'))[0].id));
+  await before.post('/payouts', { month });
   const { cursor } = await before.post('/sync', { clock: Date.now() });
   await first.stop('SIGTERM');
   await succeeds(data, 'restore', file);
 
   const after = client((await serveInProcess(t, data)).url, session);
   assert.equal(await after.refusal('GET', `/weighings/${lost.id}`), 'not_found');
+  assert.equal(await after.refusal('POST', '/payouts', { month }), 'payouts_blocked');
   assert.equal((await after.post('/sync', { clock: Date.now(), cursor })).restored, true);
 
   const kept = (await readdir(data.folder)).find((name) => name.startsWith('before-restore'));
