@@ -1,11 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import theme from '../themes';
+import roomForWords from '../themes/roomForWords';
 import Text from './Text';
 
 /** A label with its value at the right, or under it when they do not fit side by side. */
 const Line = ({ label, value, total, color }) => (
   <View style={styles.line}>
-    <Text variant={total ? 'strong' : 'body'} color={total ? 'ink' : 'muted'} style={styles.label}>
+    <Text
+      variant={total ? 'strong' : 'body'}
+      color={total ? 'ink' : 'muted'}
+      style={roomForWords(label, String(label).includes(' ') ? 100 : 0)}
+    >
       {label}
     </Text>
     <Text variant={total ? 'figure' : 'strong'} color={color} align='right' style={styles.value}>
@@ -16,7 +21,6 @@ const Line = ({ label, value, total, color }) => (
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.space.md },
-  label: { flexGrow: 1, flexBasis: theme.withText(110), maxWidth: '100%' },
   value: { maxWidth: '100%', marginLeft: 'auto' },
 });
 

@@ -24,14 +24,28 @@ const Notice = ({ message, title, tone = 'info', icon = tones[tone].icon, action
           <Text color={color}>{message}</Text>
         </View>
       </View>
-      {action && <Button variant='outlined' {...action} />}
+      {action && <Button variant='outlined' style={styles.action} {...action} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  notice: { gap: theme.space.md, padding: theme.space.md, borderRadius: theme.radius },
-  line: { flexDirection: 'row', gap: theme.space.sm },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: theme.space.sm,
+    padding: theme.space.md,
+    borderRadius: theme.radius,
+  },
+  action: { minHeight: theme.sizes.touch, maxWidth: '100%', marginLeft: 'auto' },
+  line: {
+    flexGrow: 1,
+    flexBasis: theme.withText(190),
+    maxWidth: '100%',
+    flexDirection: 'row',
+    gap: theme.space.sm,
+  },
   words: { flex: 1 },
 });
 

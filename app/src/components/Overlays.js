@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState } from 'react';
+import { useCallback, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -9,6 +9,7 @@ import Column from './Column';
 import { confirmHost } from './confirm';
 import Notice from './Notice';
 import Sheet from './Sheet';
+import { QuestionContext } from './sheetContexts';
 import Text from './Text';
 
 const TOASTS = {
@@ -20,39 +21,52 @@ const TOASTS = {
     ),
 };
 
-/** Draws what `confirm` and `toast` ask for, over every screen. */
-const Overlays = () => {
+const Question = ({ title, message, confirmLabel, cancelLabel, onAnswer }) => {
   const t = useT();
+  return (
+    <Sheet isQuestion title={title} onClose={() => onAnswer(false)}>
+      {message ? <Text>{message}</Text> : null}
+      <Button label={confirmLabel} onPress={() => onAnswer(true)} />
+      <Button
+        variant='outlined'
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={() => onAnswer(false)}
+      />
+    </Sheet>
+  );
+};
+
+/** Draws what `confirm` and `toast` ask for, over its children. */
+const Overlays = ({ children }) => {
   const { top } = useSafeAreaInsets();
-  const [questions, setQuestions] = useState([]);
+  const [[asked], setQuestions] = useState([]);
+  const [sheetIds, setSheetIds] = useState([]);
   useImperativeHandle(confirmHost, () => ({
-    ask: (asked) =>
+    ask: (words) =>
       new Promise((resolve) => {
-        setQuestions((earlier) => [...earlier, { ...asked, resolve }]);
+        setQuestions((earlier) => [...earlier, { words, resolve }]);
       }),
   }));
-  const [question] = questions;
-  const answer = (agreed) => () => {
-    setQuestions((all) => all.filter((other) => other !== question));
-    question.resolve(agreed);
-  };
+  const enter = useCallback((id) => {
+    setSheetIds((ids) => [...ids, id]);
+    return () => setSheetIds((ids) => ids.filter((other) => other !== id));
+  }, []);
+  const hosting = useMemo(() => {
+    const answer = (agreed) => {
+      setQuestions((all) => all.filter((other) => other !== asked));
+      asked.resolve(agreed);
+    };
+    const question = asked && <Question {...asked.words} onAnswer={answer} />;
+    return { enter, topId: sheetIds.at(-1), question };
+  }, [asked, enter, sheetIds]);
   return (
-    <>
-      {question && (
-        <Sheet title={question.title} onClose={answer(false)}>
-          {question.message ? <Text>{question.message}</Text> : null}
-          <Button label={question.confirmLabel} onPress={answer(true)} />
-          <Button
-            variant='outlined'
-            label={question.cancelLabel ?? t('common.cancel')}
-            onPress={answer(false)}
-          />
-        </Sheet>
-      )}
+    <QuestionContext.Provider value={hosting}>
+      {children}
+      {!hosting.topId && hosting.question}
       <View style={styles.toasts}>
         <Toast config={TOASTS} topOffset={top + theme.space.sm} swipeable={false} />
       </View>
-    </>
+    </QuestionContext.Provider>
   );
 };
 

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import theme from '../themes';
+import roomForWords from '../themes/roomForWords';
 import Avatar from './Avatar';
 import Icon from './Icon';
 import SyncMark from './SyncMark';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const { colors, space, withText } = theme;
+const { colors, space } = theme;
 
 /**
  * One record in a list. `avatar` is a name to take initials from; `figure` and `caption` stand at the
@@ -36,7 +37,7 @@ const Row = ({
         {avatar || icon ? <Avatar name={avatar} icon={icon} /> : null}
         <View style={styles.body}>
           <View style={styles.columns}>
-            <View style={styles.words}>
+            <View style={roomForWords(title, 120)}>
               <Text variant='strong'>{title}</Text>
               {subtitle ? <Text color='muted'>{subtitle}</Text> : null}
             </View>
@@ -81,7 +82,6 @@ const styles = StyleSheet.create({
   padded: { paddingHorizontal: space.xl },
   body: { flex: 1, gap: space.xs },
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  words: { flexGrow: 1, flexBasis: withText(120), maxWidth: '100%' },
   figures: { maxWidth: '100%', marginLeft: 'auto' },
   struck: { textDecorationLine: 'line-through' },
   trailing: { paddingRight: space.sm },

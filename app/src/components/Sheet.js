@@ -1,3 +1,4 @@
+import { useContext, useEffect, useId, useImperativeHandle, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n';
@@ -5,15 +6,31 @@ import theme from '../themes';
 import Column from './Column';
 import Heading from './Heading';
 import IconButton from './IconButton';
+import Notice from './Notice';
 import scrolling from './scrolling';
+import { QuestionContext, SheetFailureContext } from './sheetContexts';
+import useIsDesktop from './useIsDesktop';
 
 const { colors, space } = theme;
 
-/** A panel that rises over the screen. With `scroll={false}` it is tall, for a list to fill. */
-const Sheet = ({ visible = true, title, onClose, footer, scroll = true, children }) => {
+const OpenSheet = ({ title, onClose, footer, scroll = true, isQuestion, children }) => {
   const t = useT();
   const { top, bottom } = useSafeAreaInsets();
-  if (!visible) return null;
+  const isDesktop = useIsDesktop();
+  const id = useId();
+  const { enter, topId, question } = useContext(QuestionContext);
+  useEffect(() => (isQuestion ? undefined : enter(id)), [enter, id, isQuestion]);
+  const [failure, setFailure] = useState(null);
+  const showFailure = useRef(null);
+  useImperativeHandle(showFailure, () => setFailure);
+  const outside = (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={onClose}
+      style={[styles.outside, { minHeight: top + theme.sizes.touch }]}
+    />
+  );
   return (
     <Modal
       transparent
@@ -23,30 +40,40 @@ const Sheet = ({ visible = true, title, onClose, footer, scroll = true, children
       aria-label={title}
     >
       <KeyboardAvoidingView behavior='padding' style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.outside, { minHeight: top + theme.sizes.touch }]}
-        />
-        <Column style={[styles.panel, !scroll && styles.tall, { paddingBottom: bottom }]}>
+        {outside}
+        <Column
+          style={[
+            styles.panel,
+            isDesktop && styles.dialog,
+            !scroll && styles.tall,
+            { paddingBottom: bottom },
+          ]}
+        >
           <View style={styles.header}>
             <Heading style={styles.title}>{title}</Heading>
             <IconButton icon='close' label={t('common.close')} onPress={onClose} />
           </View>
-          {scroll ? (
-            <ScrollView {...scrolling} contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {failure && <Notice tone='error' message={t.problem(failure)} style={styles.failure} />}
+          <SheetFailureContext.Provider value={showFailure}>
+            {scroll ? (
+              <ScrollView {...scrolling} contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer && <View style={styles.content}>{footer}</View>}
+          </SheetFailureContext.Provider>
         </Column>
+        {isDesktop && outside}
       </KeyboardAvoidingView>
+      {topId === id && question}
     </Modal>
   );
 };
+
+/** A panel that rises over the screen. With `scroll={false}` it is tall, for a list to fill. */
+const Sheet = ({ visible = true, ...props }) => (visible ? <OpenSheet {...props} /> : null);
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
@@ -57,9 +84,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: space.lg,
     backgroundColor: colors.ground,
   },
+  dialog: { maxWidth: 520, borderBottomLeftRadius: space.lg, borderBottomRightRadius: space.lg },
   tall: { height: '90%' },
   header: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.xl },
   title: { flex: 1 },
+  failure: { marginHorizontal: space.xl, marginBottom: space.sm },
   content: { gap: space.md, padding: space.xl, paddingTop: space.xs },
 });
 

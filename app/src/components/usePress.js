@@ -1,16 +1,19 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useT } from '../i18n';
 import asProblem from './asProblem';
+import { SheetFailureContext } from './sheetContexts';
 import toast from './toast';
 
-/** Runs `onPress` once at a time: presses are ignored while its promise runs. A failure is toasted. */
+/** Runs `onPress` once at a time: presses are ignored while its promise runs. A failure is shown. */
 export default (onPress) => {
   const t = useT();
+  const showInSheet = useContext(SheetFailureContext);
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const press = async () => {
     if (running.current) return;
     running.current = true;
+    showInSheet?.current?.(null);
     try {
       const result = onPress();
       if (result?.then) {
@@ -18,7 +21,9 @@ export default (onPress) => {
         await result;
       }
     } catch (error) {
-      toast(t.problem(asProblem(error)), 'error');
+      const problem = asProblem(error);
+      if (showInSheet?.current) showInSheet.current(problem);
+      else toast(t.problem(problem), 'error');
     } finally {
       running.current = false;
       setBusy(false);

@@ -2,14 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
 import { TabContext, useDeclared } from '../components/declared';
+import useIsDesktop from '../components/useIsDesktop';
 import { useAccount } from '../redux/hooks';
 import ScreenBoundary from './ScreenBoundary';
 import TabBar from './TabBar';
 import TABS from './tabs';
 
 const { Navigator, Screen } = createBottomTabNavigator();
-
-const OPTIONS = { headerShown: false };
 
 const Tab = ({ children }) => {
   // In a browser a tab that is behind another would still take the keyboard's focus.
@@ -30,8 +29,9 @@ const drawBar = (props) => <TabBar {...props} />;
 const RoleTabs = () => {
   const { role } = useAccount();
   const { screens } = useDeclared();
+  const options = { headerShown: false, tabBarPosition: useIsDesktop() ? 'left' : 'bottom' };
   return (
-    <Navigator screenOptions={OPTIONS} screenLayout={asTab} tabBar={drawBar}>
+    <Navigator screenOptions={options} screenLayout={asTab} tabBar={drawBar}>
       {TABS[role]
         .filter((name) => screens[name])
         .map((name) => (

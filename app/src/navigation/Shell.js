@@ -25,19 +25,20 @@ const Shell = () => {
   return (
     <LanguageContext.Provider value={language}>
       <StatusBar barStyle='dark-content' />
-      <KeyboardAvoidingView behavior='padding' style={styles.app}>
-        {isDemo && (
-          <View style={[styles.demo, { paddingTop: insets.top }]}>
-            <Text variant='fixed' color='waiting' align='center'>
-              {t('shared.demo')}
-            </Text>
-          </View>
-        )}
-        <SafeAreaInsetsContext.Provider value={insetsBelow}>
-          {chosen ? <Root /> : <LanguageScreen />}
-        </SafeAreaInsetsContext.Provider>
-      </KeyboardAvoidingView>
-      <Overlays />
+      <Overlays>
+        <KeyboardAvoidingView behavior='padding' style={styles.app}>
+          {isDemo && (
+            <View style={[styles.demo, { paddingTop: insets.top }]}>
+              <Text variant='fixed' color='waiting' align='center'>
+                {t('shared.demo')}
+              </Text>
+            </View>
+          )}
+          <SafeAreaInsetsContext.Provider value={insetsBelow}>
+            {chosen ? <Root /> : <LanguageScreen />}
+          </SafeAreaInsetsContext.Provider>
+        </KeyboardAvoidingView>
+      </Overlays>
     </LanguageContext.Provider>
   );
 };

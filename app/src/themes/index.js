@@ -34,7 +34,16 @@ export default {
   },
   space: { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 },
   radius: 6,
-  sizes: { touch: 48, button: 55, input: 53, avatar: 50, icon: 24, column: 680, wideColumn: 1040 },
+  sizes: {
+    touch: 48,
+    button: 55,
+    input: 53,
+    avatar: 50,
+    icon: 24,
+    column: 680,
+    wideColumn: 1040,
+    desktop: 960,
+  },
   // iOS finds a font by the family name inside its file, and Android by the file's name.
   fonts:
     Platform.OS === 'ios'

@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import Slot from '../../components/Slot';
 import Text from '../../components/Text';
 import Tiles from '../../components/Tiles';
+import useIsDesktop from '../../components/useIsDesktop';
 import { useT } from '../../i18n';
 import { useAccount, useSyncStatus } from '../../redux/hooks';
 import theme from '../../themes';
@@ -17,7 +18,7 @@ const Connection = () => {
   return (
     <View role='status' style={styles.connection}>
       <Icon name={online ? 'access-point' : 'access-point-off'} color={color} />
-      <Text color={color} style={styles.state}>
+      <Text color={color} style={styles.shrink}>
         {t(online ? 'home.online' : 'home.offline')}
       </Text>
     </View>
@@ -29,8 +30,11 @@ const HomeScreen = ({ navigation }) => {
   const t = useT();
   const { name, role } = useAccount();
   const { tiles } = useDeclared();
+  const isDesktop = useIsDesktop();
+  const column = [styles.stack, isDesktop && styles.column];
   return (
     <Screen
+      wide
       leading={<Connection />}
       actions={
         <IconButton
@@ -42,34 +46,51 @@ const HomeScreen = ({ navigation }) => {
       }
       band={
         <>
-          <View>
-            <Text variant='title' role='heading' aria-level={1}>
+          <View style={styles.person}>
+            <Text variant='heading' style={styles.shrink} role='heading' aria-level={1}>
               {name}
             </Text>
-            <Text variant='small'>{t.role(role)}</Text>
+            <Text variant='small' style={styles.shrink}>
+              {t.role(role)}
+            </Text>
           </View>
           <Slot name='band' />
         </>
       }
     >
-      <Slot name='body' />
-      <Tiles
-        tiles={tiles.map(({ key, label, icon, screen, params, useCount }) => ({
-          key,
-          icon,
-          useCount,
-          label: t(label),
-          onPress: () => navigation.navigate(screen, params),
-        }))}
-      />
-      <Slot name='foot' />
+      <View style={[styles.stack, isDesktop && styles.columns]}>
+        <View style={column}>
+          <Slot name='body' />
+        </View>
+        <View style={column}>
+          <Tiles
+            tiles={tiles.map(({ key, label, icon, screen, params, useCount }) => ({
+              key,
+              icon,
+              useCount,
+              label: t(label),
+              onPress: () => navigation.navigate(screen, params),
+            }))}
+          />
+          <Slot name='foot' />
+        </View>
+      </View>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   connection: { flexDirection: 'row', alignItems: 'center', gap: theme.space.sm },
-  state: { flexShrink: 1 },
+  person: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: theme.space.sm,
+  },
+  stack: { gap: theme.space.lg },
+  columns: { flexDirection: 'row', gap: theme.space.xxl },
+  column: { flex: 1 },
+  shrink: { flexShrink: 1 },
 });
 
 export default HomeScreen;
