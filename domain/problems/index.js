@@ -1,4 +1,5 @@
 import accounts from './accounts.js';
+import bags from './bags.js';
 import device from './device.js';
 import input from './input.js';
 import inspections from './inspections.js';
@@ -15,6 +16,7 @@ import spreadsheets from './spreadsheets.js';
 /** Every problem code, with its HTTP status and its sentence in each language. */
 export default {
   ...accounts,
+  ...bags,
   ...device,
   ...input,
   ...inspections,

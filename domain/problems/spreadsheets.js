@@ -125,4 +125,10 @@ export default {
     si: 'පොත් අංක %{number} දැනටමත් %{name} සතුයි.',
     ta: 'புத்தக இலக்கம் %{number} ஏற்கனவே %{name} என்பவரிடம் உள்ளது.',
   },
+  import_book_elsewhere: {
+    status: 409,
+    en: 'A grower of another centre has book number %{number}.',
+    si: 'පොත් අංක %{number} වෙනත් ස්ථානයක වගාකරුවෙකුට ඇත.',
+    ta: 'புத்தக இலக்கம் %{number} வேறு நிலையத்தின் செய்கையாளர் ஒருவரிடம் உள்ளது.',
+  },
 };

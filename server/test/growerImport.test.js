@@ -124,7 +124,7 @@ test('one wrong row stops the import, and each problem is told by row in the use
       '7 import_district_unknown',
       '8 import_book_repeated',
       '9 import_book_held',
-      '10 book_number_taken',
+      '10 import_book_elsewhere',
       '11 import_letters_lost',
       '12 import_cell_converted',
       '13 import_extra_cells',

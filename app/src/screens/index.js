@@ -1,4 +1,5 @@
 // Every area's declarations. docs/interface.md says what one holds.
+export { default as bags } from './bags';
 export { default as entry } from './entry';
 export { default as guide } from './guide';
 export { default as home } from './home';

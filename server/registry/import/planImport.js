@@ -49,7 +49,7 @@ export default async (reader, actor, rows) => {
     // A dealer is not told the names of other centres' growers.
     return worksAt(actor, { id: holder.centerId, factoryId })
       ? { code: 'import_book_held', params: { number: values.leafBookNo, name: holder.name } }
-      : { code: 'book_number_taken', params: { number: values.leafBookNo } };
+      : { code: 'import_book_elsewhere', params: { number: values.leafBookNo } };
   };
 
   const plan = { fresh: [], existing: 0, problems: [] };

@@ -1,8 +1,7 @@
-import confirm from '../../components/confirm';
-import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import MeasureScreen from '../../components/weighing/MeasureScreen';
 import { useT } from '../../i18n';
+import CancelButton from './CancelButton';
 import LinkedBags from './LinkedBags';
 import { isBegun } from './useEntry';
 
@@ -10,21 +9,11 @@ const MeasureStep = ({ round: { entry, isResumed, typed, scanner, change, save, 
   const t = useT();
   const { name, leafBookNo } = entry.grower;
 
-  const askToCancel = async () => {
-    const question = {
-      title: t('weighing.cancelTitle'),
-      message: t('shared.form.leaveMessage'),
-      confirmLabel: t('weighing.cancel'),
-      cancelLabel: t('shared.form.stay'),
-    };
-    if (!isBegun(entry) || (await confirm(question))) cancel();
-  };
-
   return (
     <MeasureScreen
       title={name}
       subtitle={leafBookNo && t('scanning.book', { number: leafBookNo })}
-      actions={<IconButton icon='close' label={t('weighing.cancel')} onPress={askToCancel} />}
+      actions={<CancelButton isBegun={isBegun(entry)} onCancel={cancel} />}
       notice={
         <>
           {isResumed && (

@@ -1,3 +1,4 @@
+export { default as bags } from './bags';
 export { default as calendar } from './calendar';
 export { default as common } from './common';
 export { default as districts } from './districts';

@@ -1,0 +1,44 @@
+import { stepsByBag } from './bagSteps.js';
+import { minus, sumOf } from './decimal.js';
+import { weightSteps } from './weight.js';
+
+// Field and gate are compared without the bags and before any deduction: that is the leaf as it
+// lay on each scale. A deduction is a judgement, and would hide or invent a loss.
+const loadOf = (weighings) => ({
+  kg: sumOf(weighings, (weighing) => weightSteps(weighing).leafKg),
+  bags: sumOf(weighings, (weighing) => weighing.bagCount),
+});
+
+/** The filling steps that no check followed, each with its `bagId`. */
+const unscannedFills = (weighings) =>
+  [...stepsByBag(weighings, [])].flatMap(([bagId, steps]) =>
+    steps
+      .filter(({ type }, index) => type === 'fill' && steps[index + 1]?.type !== 'check')
+      .map((step) => ({ ...step, bagId })),
+  );
+
+/** One day's weighings as each collector's lorry: what the field sent, and what the gate received. */
+export default (dayWeighings) => {
+  const carried = dayWeighings.filter(
+    ({ voided, check, stage }) => !voided && (check || stage === 'farm_gate'),
+  );
+  const unscanned = unscannedFills(carried);
+  return [...new Set(carried.map(({ collectorId }) => collectorId))].map((collectorId) => {
+    const own = carried.filter((weighing) => weighing.collectorId === collectorId);
+    const checks = own.filter(({ check }) => check);
+    const stops = own.filter(({ check }) => !check);
+    const [field, gate] = [loadOf(stops), loadOf(checks)];
+    return {
+      collectorId,
+      stops,
+      checks,
+      field,
+      gate,
+      differenceKg: stops.length > 0 && checks.length > 0 ? minus(gate.kg, field.kg) : null,
+      bagsAway: Math.max(field.bags - gate.bags, 0),
+      unscannedBagIds: unscanned
+        .filter(({ record }) => record.collectorId === collectorId)
+        .map(({ bagId }) => bagId),
+    };
+  });
+};
