@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { XMLParser } from 'fast-xml-parser';
 import LANGUAGES from '../../../domain/languages.js';
 import { neededOn } from './support/abilities.js';
-import { FONTS, inApp, read } from './support/project.js';
+import { ASSET_FOLDERS, FONTS, inApp, read } from './support/project.js';
 
 const MAIN = 'android/app/src/main';
 
@@ -62,8 +62,12 @@ test('the permissions are exactly those that the code needs', () => {
   assert.deepEqual(asked.sort(), neededOn('android'));
 });
 
-test('the fonts are linked, each with a bold that Android can find', () => {
-  assert.match(gradle, /src\/assets"\)\) \{ include "fonts\/\*\*"/);
+test('the fonts and map tiles are linked', () => {
+  const [included] = matches(gradle, /src\/assets"\)\) \{ include (.+) \}/g);
+  assert.deepEqual(matches(included, /"(\w+)\/\*\*"/g).sort(), ASSET_FOLDERS.toSorted());
+});
+
+test('each font has a bold that Android can find', () => {
   for (const font of FONTS.filter((name) => !name.includes('_'))) {
     assert.ok(FONTS.includes(font.replace('.ttf', '_bold.ttf')), font);
   }

@@ -6,7 +6,7 @@ import { parse } from '@bacons/xcode/json';
 import plist from 'plist';
 import LANGUAGES from '../../../domain/languages.js';
 import { neededOn } from './support/abilities.js';
-import { FONTS, inApp, read } from './support/project.js';
+import { ASSET_FOLDERS, FONTS, inApp, read } from './support/project.js';
 
 const { objects, rootObject } = parse(read('ios/TeaGrower.xcodeproj/project.pbxproj'));
 const info = plist.parse(read('ios/TeaGrower/Info.plist'));
@@ -50,12 +50,14 @@ test('the app delegate starts the component that the app registers', () => {
   assert.ok(read('ios/TeaGrower/AppDelegate.swift').includes(`withModuleName: "${name}"`));
 });
 
-test('the fonts are copied into the app and declared', () => {
+test('the fonts and map tiles are copied into the app, and the fonts declared', () => {
   const copied = all('PBXResourcesBuildPhase')[0].files.map(
     (id) => objects[objects[id].fileRef].path,
   );
+  const folders = ASSET_FOLDERS.filter((name) => name !== 'fonts');
+  const wanted = [...FONTS, ...folders.map((name) => `../src/assets/${name}`)];
   assert.deepEqual(
-    FONTS.filter((font) => !copied.includes(font)),
+    wanted.filter((name) => !copied.includes(name)),
     [],
   );
   assert.deepEqual(info.UIAppFonts.toSorted(), [...FONTS, 'MaterialDesignIcons.ttf'].sort());

@@ -24,3 +24,8 @@ export const scratchFolder = (test) => {
 export const FONTS = readdirSync(inApp('src/assets/fonts')).filter((name) => name.endsWith('.ttf'));
 
 export const LIBRARIES = Object.keys(JSON.parse(read('package.json')).dependencies);
+
+/** The folders, such as the fonts and the map's tiles, that phones read from the app's own files. */
+export const ASSET_FOLDERS = readdirSync(inApp('src/assets'), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name);
