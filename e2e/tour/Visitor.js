@@ -66,7 +66,6 @@ export default class Visitor {
       },
       addressOf(screen, params),
     );
-    await this.settle();
     await this.arriveAt(screen);
     if (await this.page.getByTestId('no-content').filter({ visible: true }).count()) {
       throw new Error('it showed no content: does its declaration need a `tour`?');
@@ -75,7 +74,9 @@ export default class Visitor {
 
   /** Sets the window's size, and the text size as the browser's own setting does. */
   async resize({ width, height, textScale = 1 }) {
-    await this.page.setViewportSize({ width, height });
+    const now = this.page.viewportSize();
+    if (now.width !== width || now.height !== height)
+      await this.page.setViewportSize({ width, height });
     await this.page.evaluate((scale) => {
       document.documentElement.style.fontSize = `${scale * 100}%`;
     }, textScale);

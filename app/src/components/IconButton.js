@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -17,7 +17,7 @@ const IconButton = ({
   ...props
 }) => {
   const [press] = usePress(onPress);
-  return (
+  const button = (
     <Touchable
       label={label}
       onPress={press}
@@ -26,15 +26,22 @@ const IconButton = ({
       {...props}
     >
       <Icon name={icon} color={color} size={size} />
-      <CountBadge count={count} style={styles.count} />
     </Touchable>
+  );
+  if (count === undefined) return button;
+  // The badge lies outside the button, whose label would otherwise hide it from a screen reader.
+  return (
+    <View>
+      {button}
+      <CountBadge count={count} style={styles.count} />
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
   disabled: { opacity: 0.3 },
-  count: { position: 'absolute', top: 0, right: 0 },
+  count: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
 });
 
 export default IconButton;
