@@ -25,7 +25,7 @@ const Header = ({ title, leading, actions }) => {
       )}
       <View style={styles.title}>
         {title ? (
-          <Text variant={t.language === 'ta' ? 'heading' : 'title'} role='heading' aria-level={1}>
+          <Text variant='title' role='heading' aria-level={1} {...theme.barTitles[t.language]}>
             {title}
           </Text>
         ) : (

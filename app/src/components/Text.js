@@ -12,6 +12,8 @@ const Text = ({ variant = 'body', color = 'ink', align, style, children, ...prop
     color: theme.colors[color],
     fontFamily: fontFor(words.join(''), language),
     textAlign: align,
+    // A browser would let a long word push out of its row, where a phone breaks it.
+    minWidth: 0,
   };
   return (
     <NativeText

@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: space.xs,
     marginBottom: space.md,
     paddingVertical: space.lg,

@@ -13,6 +13,17 @@ const type = (points, fontWeight = 'normal') => ({
   fontWeight,
 });
 
+const BAR_GROWTH = 1.15;
+
+/** A title shares its bar with buttons, so like the phone's own it grows only a little. */
+const barTitle = (points) => {
+  const limited = (size) => (isWeb ? `min(${textSize(size)}, ${size * BAR_GROWTH}px)` : size);
+  return {
+    style: { fontSize: limited(points), lineHeight: limited(points * 1.5) },
+    maxFontSizeMultiplier: BAR_GROWTH,
+  };
+};
+
 export default {
   colors: {
     ink: '#003A60',
@@ -60,6 +71,8 @@ export default {
     // Tab labels, counts and initials sit in shapes that cannot grow, as in the phone's own apps.
     fixed: { fontSize: 13, lineHeight: 20, fontWeight: 'normal' },
   },
+  /** Props for a header's title. Tamil letters are wide, and read well a size smaller. */
+  barTitles: { en: barTitle(20), si: barTitle(20), ta: barTitle(18) },
   pressed: { opacity: 0.65 },
   shadow: { boxShadow: '0 2px 8px rgba(0, 30, 50, 0.25)' },
   /** A length that grows with the reader's text size: the width at which a line should wrap. */
