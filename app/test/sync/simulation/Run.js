@@ -32,7 +32,9 @@ export default class Run {
     Object.assign(this, parts);
   }
 
-  async save(phone, change) {
+  async save(phone, change, target) {
+    // A save that a kill interrupts may still have happened.
+    if (target) this.saved.push({ disk: phone.disk, id: target.id });
     this.#lastMark += 1;
     const mark = this.#lastMark;
     const { id } = await change(mark);
@@ -41,7 +43,6 @@ export default class Run {
 
   async remove(phone, kind, id) {
     const { disk } = phone;
-    // A removal that a kill interrupts may still have happened.
     this.saved.push({ disk, id, givesUp: true });
     await phone.changes.remove(kind, id);
     this.saved.push({ disk, id, removes: kind });

@@ -32,8 +32,11 @@ const voidWeighing = async (run, phone, pick) => {
   const weighing = await chooseRecord(phone, 'weighings', pick, ({ voided }) => !voided);
   const replacement = pick % 2 ? { ...weighing, id: phone.changes.newId(), grossKg: 0.5 } : null;
   if (weighing) {
-    await run.save(phone, (mark) =>
-      phone.changes.act('weighings', weighing.id, 'void', { reason: `${mark}`, replacement }),
+    await run.save(
+      phone,
+      (mark) =>
+        phone.changes.act('weighings', weighing.id, 'void', { reason: `${mark}`, replacement }),
+      weighing,
     );
   }
   release();
@@ -46,7 +49,8 @@ const addEntry = (run, phone) => {
 
 const editEntry = async (run, phone, pick) => {
   const entry = await chooseRecord(phone, 'leafEntries', pick, isOwn);
-  if (entry) await run.save(phone, (kg) => phone.changes.update('leafEntries', entry.id, { kg }));
+  if (entry)
+    await run.save(phone, (kg) => phone.changes.update('leafEntries', entry.id, { kg }), entry);
 };
 
 const removeEntry = async (run, phone, pick) => {
@@ -58,8 +62,10 @@ const editGrower = async (run, phone, pick) => {
   const grower = await chooseRecord(phone, 'growers', pick, ({ userId }) => !userId);
   const number = pick % 3 === 0 && { leafBookNo: bookNumber(Math.floor(pick / 3)) };
   if (grower) {
-    await run.save(phone, (mark) =>
-      phone.changes.update('growers', grower.id, { name: `${mark}`, ...number }),
+    await run.save(
+      phone,
+      (mark) => phone.changes.update('growers', grower.id, { name: `${mark}`, ...number }),
+      grower,
     );
   }
 };
