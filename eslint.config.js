@@ -96,6 +96,12 @@ export default [
       'import/no-extraneous-dependencies': ['error', { packageDir: [root, `${root}app`] }],
     },
   },
+  {
+    files: ['bench/**'],
+    rules: {
+      'import/no-extraneous-dependencies': ['error', { packageDir: [root, `${root}bench`] }],
+    },
+  },
   { files: ['{bench,scripts}/**', 'server/{cli.js,commands/**}'], rules: { 'no-console': 'off' } },
   ...layers(root),
 ];

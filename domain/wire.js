@@ -11,14 +11,35 @@ export const APP_MARK = 'tea-grower';
 export const MAX_BATCH = 500;
 export const MAX_PAGE = 5000;
 
+/** The page size of a request that names none. */
+export const USUAL_PAGE = 2500;
+
 /** A phone whose clock is off by more than this is told so, and its weighings are reviewed. */
 export const CLOCK_TOLERANCE_MS = 60 * MINUTE_MS;
+
+const isInstant = (value) =>
+  typeof value === 'string' && /^\d{4}-.{18}Z$/.test(value) && new Date(value).toJSON() === value;
+
+/** Instants as the milliseconds from each to the next, which are far fewer digits. */
+const toSteps = (instants) => {
+  const times = instants.map(Date.parse);
+  return times.map((time, index) => time - (times[index - 1] ?? 0));
+};
+
+const fromSteps = (steps) => {
+  let time = 0;
+  return steps.map((step) => {
+    time += step;
+    return new Date(time).toJSON();
+  });
+};
 
 const packRun = (rows) => {
   const run = { count: rows.length, same: {}, each: {} };
   for (const name of Object.keys(rows[0])) {
     const column = rows.map((row) => row[name]);
     if (column.every((value) => sameValue(value, column[0]))) [run.same[name]] = column;
+    else if (column.every(isInstant)) run.steps = { ...run.steps, [name]: toSteps(column) };
     else run.each[name] = column;
   }
   return run;
@@ -41,8 +62,9 @@ export const packRows = (rows) => {
 };
 
 export const unpackRows = (runs) =>
-  runs.flatMap(({ count, same, each }) => {
-    const columns = Object.entries(each);
+  runs.flatMap(({ count, same, each, steps = {} }) => {
+    const instants = Object.entries(steps).map(([name, column]) => [name, fromSteps(column)]);
+    const columns = [...Object.entries(each), ...instants];
     return Array.from({ length: count }, (_, index) => {
       const row = { ...same };
       for (const [name, column] of columns) row[name] = column[index];

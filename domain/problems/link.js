@@ -24,6 +24,12 @@ export default {
     si: 'සුරැකුණේ නැත: මෙම උපාංගයේ ඉඩ නැත. ඉඩ නිදහස් කර නැවත උත්සාහ කරන්න.',
     ta: 'சேமிக்கப்படவில்லை: இந்தச் சாதனத்தில் இடமில்லை. இடத்தை விடுவித்து மீண்டும் முயலுங்கள்.',
   },
+  awaits_other_phone: {
+    status: 409,
+    en: 'The server was restored from a backup, and lacks a record that this needs. It goes by itself once that record is back. Tell the factory office.',
+    si: 'සේවාදායකය උපස්ථයකින් ප්‍රතිස්ථාපනය කර ඇති අතර, මෙයට අවශ්‍ය සටහනක් එහි නැත. එම සටහන ලැබුණු විට මෙය ඉබේම යැවේ. කර්මාන්තශාලා කාර්යාලයට දන්වන්න.',
+    ta: 'சேவையகம் காப்புப்பிரதியிலிருந்து மீட்கப்பட்டது; இதற்குத் தேவையான பதிவொன்று அங்கு இல்லை. அந்தப் பதிவு வந்ததும் இது தானாகவே அனுப்பப்படும். தொழிற்சாலை அலுவலகத்துக்குத் தெரிவியுங்கள்.',
+  },
   app_outdated: {
     status: 409,
     en: 'A newer version of the app saved the records on this device. Update the app to open them.',

@@ -37,7 +37,7 @@ const addReadRoutes = (app, resource) => {
     return {
       items: page.visible.map(({ record }) => resource.show(record, actor)),
       deleted: page.gone.map(({ record }) => record.id),
-      cursor: sealCursor(store, scope, page.cursor),
+      cursor: await sealCursor(store, scope, page.cursor),
       more: page.more,
     };
   });

@@ -1,4 +1,5 @@
 import { isBuyer } from '../../domain/roles.js';
+import describeProblem from '../../domain/describeProblem.js';
 import { changedFields } from '../../domain/sameValue.js';
 import { APP_MARK, CLOCK_TOLERANCE_MS, idsAtStake, packRows } from '../../domain/wire.js';
 import { loadActor, requireActive } from '../accounts/actor.js';
@@ -83,12 +84,17 @@ export default async (store, sender, request, log) => {
     id: entry.record.id,
   });
   const locate = ({ resource, record }) => [record.id, resource.kind.shelf?.(record) ?? null];
-  const cursor = sealCursor(store, sender.id, page.cursor);
+  // An older app may have no sentence of its own for a code.
+  const explain = (result) => ({
+    ...result,
+    message: result.code && describeProblem(result, actor.language),
+  });
+  const cursor = await sealCursor(store, sender.id, page.cursor);
 
   return {
     app: APP_MARK,
     now: Date.now(),
-    unsaved: unsaved.length > 0 ? unsaved : undefined,
+    unsaved: unsaved.length > 0 ? unsaved.map(explain) : undefined,
     saved: byKind(saved.visible, showWithoutEcho, packRows),
     records: byKind(page.visible, show, packRows),
     deleted: byKind([...saved.gone, ...page.gone], locate),

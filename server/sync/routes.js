@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { count, field, flag } from '../../domain/fields.js';
-import { MAX_BATCH, MAX_PAGE, unpackChanges } from '../../domain/wire.js';
+import { MAX_BATCH, MAX_PAGE, unpackChanges, USUAL_PAGE } from '../../domain/wire.js';
 import exchange from './exchange.js';
 
 const run = z.object(
@@ -8,6 +8,9 @@ const run = z.object(
     count: z.int('bad_request').min(1, 'bad_request').max(MAX_BATCH, 'too_big'),
     same: z.record(z.string(), z.unknown(), 'bad_request'),
     each: z.record(z.string(), z.array(z.unknown(), 'bad_request'), 'bad_request'),
+    steps: z
+      .record(z.string(), z.array(z.int('bad_request'), 'bad_request'), 'bad_request')
+      .optional(),
   },
   'bad_request',
 );
@@ -15,7 +18,7 @@ const run = z.object(
 const input = {
   clock: field('integer', z.number('bad_request')),
   cursor: field('text', z.string('bad_request'), { optional: true }),
-  limit: count({ min: 1, max: MAX_PAGE, initial: 1000 }),
+  limit: count({ min: 1, max: MAX_PAGE, initial: USUAL_PAGE }),
   count: flag(),
   resent: flag(),
   unsent: flag(),

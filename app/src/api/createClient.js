@@ -29,12 +29,13 @@ const encode = async (body, gzip) => {
  * Makes the function that sends one request. It resolves with the body or rejects with a Problem.
  * After `no_connection` the server may or may not have acted.
  *
- * A request has `body` (JSON; gzipped with `compress`) or `form` (multipart), and may have `token`,
- * `params` and `responseType`. Forms and files may take any time while they keep moving.
+ * A request has `body` (JSON) or `form` (multipart), and may have `token`, `params` and
+ * `responseType`. Forms and files may take any time while they keep moving. A `lean` request is
+ * gzipped and names no language: it is sent so often that each byte counts.
  */
 export default ({ address, language, gzip, timeoutMs = TIMEOUT_MS, adapter }) =>
-  async (method, path, { body, form, compress, token, params, responseType } = {}) => {
-    const payload = body === undefined ? { data: form } : await encode(body, compress && gzip);
+  async (method, path, { body, form, lean, token, params, responseType } = {}) => {
+    const payload = body === undefined ? { data: form } : await encode(body, lean && gzip);
     const deadline = new AbortController();
     let timer;
     const restartTimer = () => {
@@ -55,9 +56,10 @@ export default ({ address, language, gzip, timeoutMs = TIMEOUT_MS, adapter }) =>
         data: payload.data,
         transformRequest: (data) => data,
         headers: {
+          Accept: false,
           'Content-Type': false,
           ...payload.headers,
-          'Accept-Language': language() ?? false,
+          'Accept-Language': (!lean && language()) || false,
           Authorization: token ? `Bearer ${token}` : false,
         },
         signal: deadline.signal,

@@ -1,5 +1,5 @@
 import Problem from '@tea-grower/domain/Problem';
-import { APP_MARK, dependsOn, MAX_BATCH, packChanges } from '@tea-grower/domain/wire';
+import { APP_MARK, dependsOn, MAX_BATCH, packChanges, USUAL_PAGE } from '@tea-grower/domain/wire';
 import { isRefused, needsAttention, sendable } from './queue/entries.js';
 import { beginRecovery, continueRecovery } from './recovery.js';
 import Edits from './storage/Edits.js';
@@ -61,17 +61,18 @@ export default class SyncRun {
   async #post(batch) {
     const { cursor, firstDownloadDone, recovery } = this.replica.disk.meta;
     const isLong = !firstDownloadDone || recovery || this.#done > 0;
+    const pageSize = this.pace.pageSize();
     const request = {
       clock: this.now(),
       cursor: cursor ?? undefined,
-      limit: this.pace.pageSize(),
+      limit: pageSize === USUAL_PAGE ? undefined : pageSize,
       count: (isLong && this.#hasMore && this.#toReceive === 0) || undefined,
       resent: batch[0]?.resent || undefined,
       unsent: this.#leavesUnsent(batch) || undefined,
       changes: batch.length > 0 ? packChanges(batch) : undefined,
     };
     try {
-      const reply = await this.api.post('/sync', request, { compress: true });
+      const reply = await this.api.post('/sync', request, { lean: true });
       if (reply.app !== APP_MARK) throw new Problem('no_connection');
       const wasFull = reply.more || batch.length === this.pace.batchSize();
       this.pace.answered(this.now() - request.clock, wasFull);

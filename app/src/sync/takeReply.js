@@ -31,14 +31,15 @@ const savedRecordsIn = (reply, applied) => {
 export const noteUnsaved = (
   replica,
   sent,
-  { state, code = 'server_failed', field, params },
+  { state, code = 'server_failed', field, params, message },
   edits,
 ) => {
   const entry = replica.rowsOf(QUEUE).get(sent.key);
   if (!entry || state === 'held') return;
   // What the server once accepted is not the author's to correct: it awaits another phone's part.
-  const outcome = entry.resent && mayPassLater({ code }) ? 'failed' : state;
-  const problem = { code, field, params };
+  const isEarly = entry.resent && mayPassLater({ code });
+  const outcome = isEarly ? 'failed' : state;
+  const problem = isEarly ? { code: 'awaits_other_phone' } : { code, field, params, message };
   const noted = { ...entry, outcome, problem, tries: entry.tries + 1, unsure: false };
   edits.put(QUEUE, entry.key, noted);
   const ofRecord = replica.overlay.entriesOf(entry.kind, entry.id);

@@ -118,3 +118,15 @@ test('every spelling of a server’s address is the same address', () => {
     assert.throws(() => parseAddress(typed), { code: 'address_invalid', field: 'server' });
   }
 });
+
+test('a poll is no longer for a dealer with fifty centres', async (t) => {
+  const factory = await startFactory(t);
+  const phone = await factory.phoneOf('dealer');
+  const cursorLength = () => phone.engine.replica.disk.meta.cursor.length;
+  const before = cursorLength();
+  for (let index = 0; index < 50; index += 1) {
+    await phone.changes.create('centers', { name: `Centre ${index}` });
+  }
+  await factory.settle(phone);
+  assert.ok(cursorLength() <= before + 1);
+});

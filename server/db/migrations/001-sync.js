@@ -16,6 +16,7 @@ export const up = async (db) => {
     .values({ id: 1, secret, isDemo: 0, seq: 0, epoch: '' })
     .execute();
 
+  await createTable(db, 'channelSets', { id: 'text', channels: 'json' });
   await createTable(db, 'endedEpochs', { id: 'text', lastSeq: 'integer' });
   await createTable(
     db,
