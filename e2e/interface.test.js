@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import Problem from '../domain/Problem.js';
 import startWorld from './support/startWorld.js';
 import faultsOn from './tour/faultsOn.js';
 
 const inFront = (page, screen) => page.getByTestId(`screen-${screen}`).filter({ visible: true });
 
 test('the shared parts', async (t) => {
-  const { open } = await startWorld(t);
+  const { server, open } = await startWorld(t);
 
   await t.test('leaving a typed form asks first, by the arrow or the back button', async () => {
     const { page, ...phone } = await open({ as: 'grower' });
@@ -50,6 +51,34 @@ test('the shared parts', async (t) => {
     await page.getByTestId('screen-LeafEntry').waitFor({ state: 'detached' });
     assert.equal(await row('987.6').count(), 0);
   });
+
+  await t.test(
+    'a refused record shows why at its field, and is corrected in its form',
+    async () => {
+      const tooLarge = new Problem('too_large', { field: 'kg', max: 500 });
+      server.faults.beforeCreate = (kind, { kg }) => {
+        if (kg === 876.5) throw tooLarge;
+      };
+      const { page, ...phone } = await open({ as: 'grower' });
+      const row = (text) => page.getByRole('button').filter({ hasText: text });
+      await phone.tab('LeafBook').click();
+      await phone.button('leafBook.add').click();
+      await phone.field('leafBook.weight').fill('876.5');
+      await phone.button('common.save').click();
+
+      await row(phone.t.problem(tooLarge)).click();
+      await phone.text('shared.form.refused').waitFor();
+      await phone.field('leafBook.weight').and(page.locator('[aria-invalid=true]')).waitFor();
+      await phone.field('leafBook.weight').fill('376.5');
+      await phone.button('common.save').click();
+
+      await row('376.5')
+        .filter({ hasNotText: phone.t('shared.sync.waiting') })
+        .waitFor();
+      const entries = await (await server.as('grower')).list('/leaf-entries');
+      assert.equal(entries.filter(({ kg }) => kg === 376.5).length, 1);
+    },
+  );
 
   await t.test('an address opens only what the account may open', async () => {
     const { page, ...phone } = await open({});

@@ -50,6 +50,8 @@ const Editor = ({
     unchecked: true,
     onSubmit: async (input) => {
       const saved = await save(input);
+      // The form may stay under the next screen, and has nothing left to ask about.
+      form.reset(form.getValues());
       toast(t('common.saved'));
       await (onSaved ? onSaved(saved) : navigation.goBack());
     },
