@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { ledgerOf } from '@tea-grower/domain/money/ledger';
+import { useRecords } from '../../redux/hooks';
+import growerIndex from '@tea-grower/domain/growerIndex';
+
+/** A month's `ledger` and its `weighings`, from what this phone holds, for all growers or for one. */
+export default (month, growerId) => {
+  const { records: allWeighings, loading } = useRecords('weighings', month);
+  const { records: allPayouts, loading: loadingPayouts } = useRecords('payouts', month);
+  const { records: prices } = useRecords('prices');
+  const { records: growers } = useRecords('growers');
+  return useMemo(() => {
+    const { byId } = growerIndex(growers);
+    const wanted = (records) =>
+      growerId ? records.filter((record) => record.growerId === growerId) : records;
+    const [weighings, payouts] = [allWeighings, allPayouts].map(wanted);
+    const ledger = ledgerOf({ weighings, prices, payouts, growerOf: byId });
+    return { ledger, weighings, loading: loading || loadingPayouts };
+  }, [allWeighings, allPayouts, prices, growers, growerId, loading, loadingPayouts]);
+};
