@@ -1,5 +1,7 @@
 import Problem from './Problem.js';
 
+export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 const MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_MEGABYTES = 10;

@@ -4,6 +4,7 @@ import centers from './centers/index.js';
 import lands from './lands/index.js';
 import leaf from './leaf/index.js';
 import leafBook from './leafBook/index.js';
+import messages from './messages/index.js';
 import money from './money/index.js';
 import providers from './providers/index.js';
 import registry from './registry/index.js';
@@ -22,8 +23,7 @@ export const subjects = [
   providers,
   requests,
   routes,
-  money,
-];
+  money, messages];
 
 export const resources = Object.fromEntries(
   subjects

@@ -7,6 +7,7 @@ import lands from './lands.js';
 import leaf from './leaf.js';
 import leafBook from './leafBook.js';
 import link from './link.js';
+import messages from './messages.js';
 import money from './money.js';
 import protocol from './protocol.js';
 import registry from './registry.js';
@@ -24,6 +25,7 @@ export default {
   ...leaf,
   ...leafBook,
   ...link,
+  ...messages,
   ...money,
   ...protocol,
   ...registry,

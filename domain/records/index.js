@@ -11,6 +11,7 @@ import income from './income.js';
 import lands from './lands.js';
 import joinRequests from './joinRequests.js';
 import leafEntries from './leafEntries.js';
+import messages from './messages.js';
 import payoutRuns from './payoutRuns.js';
 import payouts from './payouts.js';
 import prices from './prices.js';
@@ -37,6 +38,7 @@ export default {
   lands,
   joinRequests,
   leafEntries,
+  messages,
   payoutRuns,
   payouts,
   prices,

@@ -1,19 +1,17 @@
-import multipart from '@fastify/multipart';
 import { count, instant, month, signedTotal } from '../../domain/fields.js';
 import { parseFields } from '../../domain/parseFields.js';
 import Problem from '../../domain/Problem.js';
 import { paidRunFields } from '../../domain/records/payoutRuns.js';
 import { OFFICE_ROLES } from '../../domain/roles.js';
+import { XLSX_TYPE } from '../../domain/spreadsheetLimits.js';
 import { loadActor, requireActive } from '../accounts/actor.js';
 import { languageOf } from '../http/errors.js';
+import { acceptUploads, uploadedBytes } from '../spreadsheets/uploads.js';
 import preview from './preview.js';
 import { confirmRuns, recoverFromFile, recoverFromTotal } from './recovery.js';
 import { generatePayouts } from './runs.js';
 import { unsealRun } from './runSeal.js';
 import { ledgerFile, runFile } from './sheets.js';
-
-const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
 const OF_MONTH = { month: month() };
 const OF_RUN = { ...OF_MONTH, run: count({ max: 10_000 }) };
@@ -30,7 +28,7 @@ const addExports = (app) => {
       const query = parseFields(fields, { ...request.query, run: Number(request.query.run) });
       const file = await makeFile(app.store, request.actor, query, languageOf(request));
       const name = [url.split('/')[1], ...Object.values(query)].join('-');
-      reply.type(XLSX).header('content-disposition', `attachment; filename="${name}.xlsx"`);
+      reply.type(XLSX_TYPE).header('content-disposition', `attachment; filename="${name}.xlsx"`);
       return file;
     });
   addExport('/ledger/export', 'The ledger of `?month=` as xlsx', OF_MONTH, ledgerFile);
@@ -65,15 +63,13 @@ export default async (app) => {
     writeWith('canPay', generatePayouts),
   );
 
-  await app.register(multipart, { limits: { files: 1, fileSize: MAX_FILE_BYTES } });
+  await acceptUploads(app);
   app.post(
     '/payouts/recover-file',
     route('After a restore, put back a paid run from its exported multipart `file`'),
     async (request) => {
       requireRight(request.actor, 'isAdmin');
-      const file = request.isMultipart() && (await request.file());
-      if (!file) throw new Problem('required', { field: 'file' });
-      const run = await unsealRun(store.secret, await file.toBuffer());
+      const run = await unsealRun(store.secret, await uploadedBytes(request));
       return writeWith('isAdmin', (tx, actor) => recoverFromFile(tx, actor, run))(request);
     },
   );

@@ -1,6 +1,6 @@
-import { readSheet } from 'read-excel-file/node';
 import Problem from '../../domain/Problem.js';
 import { sign } from '../ids.js';
+import readWorkbook, { isWorkbook } from '../spreadsheets/readWorkbook.js';
 
 /*
  * A run's exported file has a second sheet that holds the whole run, signed by the server. The file
@@ -38,8 +38,9 @@ export const sealRun = (secret, { price, run, payouts }) => {
 
 /** The run in an exported file: { id, number, at, price, rows }. */
 export const unsealRun = async (secret, file) => {
-  const sheet = await readSheet(file, SEAL_SHEET).catch(() => []);
-  const [seal, ...lines] = sheet.map(([cell]) => cell);
+  const sheets = isWorkbook(file) ? await readWorkbook(file) : [];
+  const { data = [] } = sheets.find(({ sheet }) => sheet === SEAL_SHEET) ?? {};
+  const [seal, ...lines] = data.map(([cell]) => cell);
   if (seal !== `seal ${signatureOf(secret, lines)}`) {
     throw new Problem('run_file_invalid', { field: 'file' });
   }

@@ -4,6 +4,7 @@ export { default as entry } from './entry';
 export { default as guide } from './guide';
 export { default as home } from './home';
 export { default as leafBook } from './leafBook';
+export { default as messages } from './messages';
 export { default as money } from './money';
 export { default as registryImport } from './registryImport';
 export { default as sync } from './sync';

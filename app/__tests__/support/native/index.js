@@ -6,6 +6,7 @@ import { documents } from './documents';
 import { location } from './location';
 import { network } from './network';
 import { nfc } from './nfc';
+import { notifications } from './notifications';
 import { printer } from './printer';
 import { storage } from './storage';
 
@@ -13,6 +14,7 @@ Object.assign(NativeModules, {
   HtmlToPdf: printer.pdfModule,
   Networking: network.networkingModule,
   NfcManager: nfc.nativeModule,
+  NotifeeApiModule: notifications.nativeModule,
   RNCGeolocation: location.nativeModule,
   RNDatePicker: datePicker.nativeModule,
   RNDocumentPicker: documents.nativeModule,

@@ -1,7 +1,7 @@
 import Button from '../../components/Button';
 import { useT } from '../../i18n';
 import { useApi, useSyncNow } from '../../redux/hooks';
-import saveFile from '../../services/saveFile';
+import saveSpreadsheet from '../../services/saveSpreadsheet';
 
 /** Fetches a sheet that the server makes, after sending it this phone's changes, and hands it over. */
 const ExportButton = ({ subject, params }) => {
@@ -10,8 +10,8 @@ const ExportButton = ({ subject, params }) => {
   const syncNow = useSyncNow();
   const download = async () => {
     await syncNow();
-    const blob = await api.get(`/${subject}/export`, { params, responseType: 'blob' });
-    await saveFile(blob, `${[subject, ...Object.values(params)].join('-')}.xlsx`);
+    const bytes = await api.get(`/${subject}/export`, { params, responseType: 'arraybuffer' });
+    await saveSpreadsheet(bytes, `${[subject, ...Object.values(params)].join('-')}.xlsx`);
   };
   return <Button variant='outlined' icon='download' label={t('money.export')} onPress={download} />;
 };

@@ -7,7 +7,7 @@ import Row from '../../components/Row';
 import toast from '../../components/toast';
 import { useT } from '../../i18n';
 import { useAccount, useApi, useRecord, useRecords, useSyncNow } from '../../redux/hooks';
-import pickFile from '../../services/pickFile';
+import pickSpreadsheet from '../../services/pickSpreadsheet';
 
 const latestFirst = (a, b) => b.month.localeCompare(a.month) || b.number - a.number;
 
@@ -20,11 +20,9 @@ const PaidRunsScreen = ({ navigation }) => {
   const { records, loading } = useRecords('payoutRuns');
 
   const putBackFromFile = async () => {
-    const file = await pickFile();
+    const file = await pickSpreadsheet();
     if (!file) return;
-    const form = new FormData();
-    form.append('file', file);
-    await api.upload('/payouts/recover-file', form);
+    await api.upload('/payouts/recover-file', file.form);
     await syncNow();
     toast(t('common.saved'));
   };

@@ -1,0 +1,58 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { threadIdOf } from '@tea-grower/domain/records/messages';
+import { isUnread } from '@tea-grower/domain/threads';
+import List from '../../components/List';
+import Screen from '../../components/Screen';
+import { useT } from '../../i18n';
+import { useAccount, useChanges } from '../../redux/hooks';
+import Bubble from './Bubble';
+import Composer from './Composer';
+import useThreads from './useThreads';
+
+// A thread opens at its end, and follows new messages while the reader is there.
+const STAY_AT_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+/** Marks the messages as read while the screen is in front. */
+const useMarkRead = (messages) => {
+  const account = useAccount();
+  const changes = useChanges();
+  const isFocused = useIsFocused();
+  const [marked] = useState(() => new Set());
+  useEffect(() => {
+    if (!isFocused) return;
+    for (const { id } of messages.filter((one) => isUnread(one, account) && !marked.has(one.id))) {
+      marked.add(id);
+      // On a full phone it stays unread, and is tried again at the next visit.
+      changes.act('messages', id, 'read', {}).catch(() => {});
+    }
+  }, [messages, isFocused, account, changes, marked]);
+};
+
+const ThreadScreen = ({ route: { params } }) => {
+  const t = useT();
+  const account = useAccount();
+  const threadId = threadIdOf(params);
+  const { threads, contacts, loading } = useThreads();
+  const thread = [...threads, ...contacts].find(({ id }) => id === threadId);
+  const messages = useMemo(() => [...(thread?.messages ?? [])].reverse(), [thread]);
+  useMarkRead(messages);
+  return (
+    <Screen
+      scroll={false}
+      title={thread?.name ?? params.name ?? t('messages.title')}
+      footer={<Composer threadId={threadId} />}
+    >
+      <List
+        records={messages}
+        loading={loading}
+        emptyHint={t('messages.none')}
+        emptyIcon='message-text-outline'
+        maintainVisibleContentPosition={STAY_AT_END}
+        renderRow={(message) => <Bubble message={message} isOwn={message.senderId === account.id} />}
+      />
+    </Screen>
+  );
+};
+
+export default ThreadScreen;

@@ -1,0 +1,29 @@
+import MessagesScreen from './MessagesScreen';
+import Notifications from './Notifications';
+import ThreadScreen from './ThreadScreen';
+import useUnreadCount from './useUnreadCount';
+import { ADVISER_ROLES } from '@tea-grower/domain/records/messages';
+import { ROLES } from '@tea-grower/domain/roles';
+
+const who = ['grower', ...ADVISER_ROLES];
+
+const threadOf = ({ growerId, otherId }) => ({ growerId, otherId });
+
+export default {
+  screens: {
+    Messages: { component: MessagesScreen, who, useCount: useUnreadCount },
+    Thread: { component: ThreadScreen, who, tour: ({ messages }) => threadOf(messages[0]) },
+  },
+  tiles: [
+    {
+      screen: 'Messages',
+      label: 'messages.title',
+      icon: 'message-text-outline',
+      who: ['grower'],
+      useCount: useUnreadCount,
+      order: 80,
+    },
+  ],
+  sections: [{ slot: 'foot', who: ROLES, component: Notifications }],
+  corrects: { messages: (message) => ['Thread', threadOf(message)] },
+};
