@@ -26,7 +26,9 @@ const toOthers = {
     if (user.role === 'factory') return false;
     const name = arrival.record.growerName;
     if (became('status', ['sent'], arrival)) return { topic: 'request', name };
-    return arrival.before && became('status', ['cancelled'], arrival) && { topic: 'cancelled', name };
+    return (
+      arrival.before && became('status', ['cancelled'], arrival) && { topic: 'cancelled', name }
+    );
   },
   lands: (arrival) =>
     became('verification', ['submitted'], arrival) && {

@@ -26,7 +26,9 @@ export const contactsOf = (user, { users, services, requests, lands }) => {
         name: growerName,
         role: 'grower',
       }));
-  return [...new Map(people.map((one) => [threadIdOf(one), { ...one, id: threadIdOf(one) }])).values()];
+  return [
+    ...new Map(people.map((one) => [threadIdOf(one), { ...one, id: threadIdOf(one) }])).values(),
+  ];
 };
 
 /** An account's threads, latest first: a contact, with its `messages` (newest first) and `unread` count. */

@@ -23,7 +23,9 @@ export const subjects = [
   providers,
   requests,
   routes,
-  money, messages];
+  money,
+  messages,
+];
 
 export const resources = Object.fromEntries(
   subjects

@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { test } from 'node:test';
-import { sql } from 'kysely';
 import writeExcelFile from 'write-excel-file/node';
 import { readSheet } from 'read-excel-file/node';
 import { SEAL_SHEET } from '../money/runSeal.js';
 import { recordRestore } from '../store/history.js';
-import payday, { emptyMonth } from './support/payday.js';
+import payday, { backUp, emptyMonth, ON_SQLITE } from './support/payday.js';
 
 const month = emptyMonth();
 
@@ -20,11 +16,9 @@ const asUpload = (bytes) => {
 
 /** A server restored from a backup with 10 kg. After it came 20 kg more, a price and a paid run. */
 const afterRestore = async (t) => {
-  const folder = mkdtempSync(join(tmpdir(), 'tea-restore-'));
-  const backup = join(folder, 'backup.sqlite');
-  const lost = await payday(t, { location: { file: ':memory:' } });
+  const lost = await payday(t, ON_SQLITE);
   await lost.weigh(month, 10);
-  await sql`vacuum into ${backup}`.execute(lost.server.store.db);
+  const backup = await backUp(t, lost.server);
 
   await lost.weigh(month, 20);
   const priceSent = { id: 'price-of-the-month', month, pricePerKg: 100 };
@@ -32,8 +26,7 @@ const afterRestore = async (t) => {
   assert.deepEqual(await lost.pay(month), [[30, 3000, 3000]]);
   const file = await lost.factory.get(`/payouts/export?month=${month}&run=1`);
 
-  const restored = await payday(t, { empty: true, location: { file: backup } });
-  t.after(() => rmSync(folder, { recursive: true }));
+  const restored = await payday(t, backup);
   await restored.server.store.write(recordRestore);
   const { factory } = restored;
   const confirm = async () => {

@@ -6,6 +6,8 @@ import { addMonths, spanOfMonth, thisMonth } from '../../domain/calendar.js';
 import { totalEarnings } from '../../domain/money/earnings.js';
 import { ledgerOf } from '../../domain/money/ledger.js';
 import { reportFor, totalAmount } from '../../domain/money/report.js';
+import { loadActor } from '../accounts/actor.js';
+import mergeGrowers from '../registry/mergeGrowers.js';
 import { readHead } from '../store/history.js';
 import payday, { emptyMonth } from './support/payday.js';
 
@@ -99,6 +101,20 @@ test('a grower who moves centre gets one payout, seen by the last centre’s dea
     assert.deepEqual(await seenBy(reader), []);
   }
   assert.ok((await dealer.list('/payouts')).length > 0);
+});
+
+test('two records that were each paid are not paid again once merged', async (t) => {
+  const { server, grower, dealer, weigh, price, pay } = await payday(t);
+  const [center] = await dealer.list('/centers');
+  const twin = await dealer.create('/growers', { name: 'S. Perera', centerId: center.id });
+  await Promise.all([weigh(month, 10), weigh(month, 20, { growerId: twin.id }), price(month, 100)]);
+  assert.equal((await pay(month)).length, 2);
+  await server.store.write(async (tx) =>
+    mergeGrowers(tx, await loadActor(tx, grower.user.id), await tx.get('growers', twin.id)),
+  );
+  assert.deepEqual(await pay(month), []);
+  await weigh(month, 1);
+  assert.deepEqual(await pay(month), [[1, 100, 100]]);
 });
 
 test('the preview names those whose phones have not finished sending', async (t) => {

@@ -3,6 +3,7 @@ import { NativeModules, Platform } from 'react-native';
 import { camera as mockCamera } from './camera';
 import { datePicker } from './datePicker';
 import { documents } from './documents';
+import { files } from './files';
 import { location } from './location';
 import { network } from './network';
 import { nfc } from './nfc';
@@ -15,6 +16,7 @@ Object.assign(NativeModules, {
   Networking: network.networkingModule,
   NfcManager: nfc.nativeModule,
   NotifeeApiModule: notifications.nativeModule,
+  ReactNativeFs: files.nativeModule,
   RNCGeolocation: location.nativeModule,
   RNDatePicker: datePicker.nativeModule,
   RNDocumentPicker: documents.nativeModule,

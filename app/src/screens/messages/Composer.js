@@ -1,3 +1,5 @@
+import messages from '@tea-grower/domain/records/messages';
+import { useFormState } from 'react-hook-form';
 import FormScope from '../../components/form/FormScope';
 import SubmitButton from '../../components/form/SubmitButton';
 import TextField from '../../components/form/TextField';
@@ -5,8 +7,6 @@ import useDomainForm from '../../components/form/useDomainForm';
 import useLeaveGuard from '../../components/form/useLeaveGuard';
 import { useT } from '../../i18n';
 import { useChanges } from '../../redux/hooks';
-import messages from '@tea-grower/domain/records/messages';
-import { useFormState } from 'react-hook-form';
 
 const FIELDS = { text: messages.fields.text };
 

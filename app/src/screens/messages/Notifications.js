@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import newsOf from '@tea-grower/domain/news';
 import { useT } from '../../i18n';
 import { useAccount, useArrivals, useSyncNow, useSyncStatus } from '../../redux/hooks';
-import newsOf from '@tea-grower/domain/news';
 import Notifier from '../../services/notifier';
 
 // The news is in the app either way, so a notification that cannot be shown is not an error.

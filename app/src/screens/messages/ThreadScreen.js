@@ -49,7 +49,9 @@ const ThreadScreen = ({ route: { params } }) => {
         emptyHint={t('messages.none')}
         emptyIcon='message-text-outline'
         maintainVisibleContentPosition={STAY_AT_END}
-        renderRow={(message) => <Bubble message={message} isOwn={message.senderId === account.id} />}
+        renderRow={(message) => (
+          <Bubble message={message} isOwn={message.senderId === account.id} />
+        )}
       />
     </Screen>
   );

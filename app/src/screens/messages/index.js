@@ -1,9 +1,9 @@
+import { ADVISER_ROLES } from '@tea-grower/domain/records/messages';
+import { ROLES } from '@tea-grower/domain/roles';
 import MessagesScreen from './MessagesScreen';
 import Notifications from './Notifications';
 import ThreadScreen from './ThreadScreen';
 import useUnreadCount from './useUnreadCount';
-import { ADVISER_ROLES } from '@tea-grower/domain/records/messages';
-import { ROLES } from '@tea-grower/domain/roles';
 
 const who = ['grower', ...ADVISER_ROLES];
 

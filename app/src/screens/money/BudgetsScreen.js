@@ -27,7 +27,10 @@ const Spending = ({ month, amountLkr }) => {
         max={amountLkr}
         items={[{ label: t('money.payouts'), value: spent, text: t.rupees(spent), color: tone }]}
       />
-      <Badge tone={tone} label={t(left < 0 ? 'money.budgetOver' : 'money.budgetLeft', { amount })} />
+      <Badge
+        tone={tone}
+        label={t(left < 0 ? 'money.budgetOver' : 'money.budgetLeft', { amount })}
+      />
     </>
   );
 };

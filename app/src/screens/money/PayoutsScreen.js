@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { addMonths, thisMonth } from '@tea-grower/domain/calendar';
+import { totalPayouts } from '@tea-grower/domain/money/ledger';
 import Empty from '../../components/Empty';
 import PeriodStepper from '../../components/PeriodStepper';
 import Row from '../../components/Row';

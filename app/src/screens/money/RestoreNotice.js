@@ -9,7 +9,10 @@ const RestoreNotice = () => {
   const navigation = useNavigation();
   const { factoryId, isAdmin } = useAccount();
   if (!useRecord('factories', factoryId)?.restoredAt) return null;
-  const action = { label: t('money.restore.title'), onPress: () => navigation.navigate('PaidRuns') };
+  const action = {
+    label: t('money.restore.title'),
+    onPress: () => navigation.navigate('PaidRuns'),
+  };
   return (
     <Notice
       tone='error'

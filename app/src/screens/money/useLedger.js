@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { ledgerOf } from '@tea-grower/domain/money/ledger';
-import { useRecords } from '../../redux/hooks';
 import growerIndex from '@tea-grower/domain/growerIndex';
+import { useRecords } from '../../redux/hooks';
 
 /** A month's `ledger` and its `weighings`, from what this phone holds, for all growers or for one. */
 export default (month, growerId) => {

@@ -2,7 +2,8 @@
 export const amountText = (t, amountLkr) =>
   amountLkr === null ? t('money.pending') : t.rupees(amountLkr);
 
-export const bookText = (t, { leafBookNo }) => leafBookNo && t('money.book', { number: leafBookNo });
+export const bookText = (t, { leafBookNo }) =>
+  leafBookNo && t('money.book', { number: leafBookNo });
 
 export const growerTextsOf = ({ growerName, leafBookNo }) => [growerName, leafBookNo];
 
