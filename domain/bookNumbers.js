@@ -1,3 +1,4 @@
+import cachedBy from './cachedBy.js';
 import Problem from './Problem.js';
 import { bookKey } from './search.js';
 
@@ -66,6 +67,13 @@ export const checkBookNo = ({ id, leafBookNo }, growers) => {
 
 const DIGITS = /\d+/g;
 
-/** Text that sorts as book numbers count, 9 before 10, with growers who have none last. */
-export const bookOrder = ({ leafBookNo }) =>
-  leafBookNo ? bookKey(leafBookNo).replace(DIGITS, (digits) => digits.padStart(20, '0')) : '\uFFFF';
+const sortKeyOf = cachedBy(({ leafBookNo }) =>
+  leafBookNo ? bookKey(leafBookNo).replace(DIGITS, (digits) => digits.padStart(20, '0')) : '\uFFFF',
+);
+
+/** Growers as their book numbers count, 9 before 10, with those who have none last. */
+export const inBookOrder = (growers) =>
+  growers
+    .map((grower) => [`${sortKeyOf(grower)} ${grower.id}`, grower])
+    .sort(([one], [other]) => (one < other ? -1 : 1))
+    .map(([, grower]) => grower);

@@ -17,6 +17,12 @@ export default {
     si: 'මෙම කර්මාන්තශාලාවේ අදාළ භූමිකාව ඇති, අනුමත අයෙකු තෝරන්න.',
     ta: 'இந்தத் தொழிற்சாலையில் உரிய பணிக்கு அங்கீகரிக்கப்பட்ட ஒருவரைத் தெரிவுசெய்யுங்கள்.',
   },
+  likely_duplicate: {
+    status: 409,
+    en: 'This may be %{name}, who is registered already.',
+    si: 'මේ දැනටමත් ලියාපදිංචි වී ඇති %{name} විය හැක.',
+    ta: 'இவர் ஏற்கனவே பதிவாகியுள்ள %{name} ஆக இருக்கலாம்.',
+  },
   tag_taken: {
     status: 409,
     en: 'This tag belongs to %{name}.',

@@ -9,6 +9,17 @@ import {
   ref,
   text,
 } from '../fields.js';
+import Problem from '../Problem.js';
+
+export const worksFor = ({ dealerId, collectorIds }, { id }) =>
+  dealerId === id || collectorIds.includes(id);
+
+/** The fields that put someone at a centre or take them off it. A dealer runs one that has none. */
+export const staffingWith = ({ dealerId, collectorIds }, { id, role }, isThere) => {
+  const others = collectorIds.filter((other) => other !== id);
+  if (!isThere) return { dealerId: dealerId === id ? null : dealerId, collectorIds: others };
+  return role === 'dealer' && !dealerId ? { dealerId: id } : { collectorIds: [...others, id] };
+};
 
 export default {
   name: 'centers',
@@ -34,4 +45,9 @@ export default {
     dealerId: !before && user.role === 'dealer' ? user.id : center.dealerId,
     collectorIds: [...new Set(center.collectorIds)],
   }),
+  check: ({ lat, lng }) => {
+    if ((lat === null) !== (lng === null)) {
+      throw new Problem('required', { field: lat === null ? 'lat' : 'lng' });
+    }
+  },
 };

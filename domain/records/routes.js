@@ -9,7 +9,7 @@ export default {
     centerId: ref('centers', { fixed: true }),
     // With none, the route is for any of the centre's collectors.
     collectorId: ref('users', { optional: true }),
-    stopIds: list(identifier(), { max: MAX_STOPS }),
+    stopIds: list(ref('growers'), { max: MAX_STOPS }),
     status: choice(['planned', 'running', 'done'], { initial: 'planned' }),
     ...derived({ factoryId: identifier() }),
   },

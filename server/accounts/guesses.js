@@ -23,7 +23,8 @@ export const strangerBuckets = (target, address) => [
  * What a phone shows to prove that it has signed in with an account's present password. Its guesses
  * are counted apart, so strangers cannot lock the owner out of their own phone.
  */
-export const deviceKeyOf = ({ secret }, user) => sign(secret, `device/${user.passwordHash}`);
+export const deviceKeyOf = ({ secret }, user) =>
+  sign(secret, `device/${user.id}/${user.passwordHash}`);
 
 export const requireRoom = async (db, buckets) => {
   for (const { bucket, room } of buckets) {

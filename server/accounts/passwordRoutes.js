@@ -4,7 +4,7 @@ import { publicRoute, routeFor } from '../http/routeOptions.js';
 import { targetId } from '../records/routes.js';
 import { loadActor, requireActive } from './actor.js';
 import { dropCodes, findCode, issueCode } from './codes.js';
-import { judgeGuess, ownBuckets, requireRoom, strangerBuckets } from './guesses.js';
+import { deviceKeyOf, judgeGuess, ownBuckets, requireRoom, strangerBuckets } from './guesses.js';
 import { hashPassword, isPasswordOf } from './passwords.js';
 import { endSessionsOf, startSession } from './sessions.js';
 import signedIn from './signedIn.js';
@@ -39,14 +39,13 @@ export default (app) => {
       const isRight = await isPasswordOf(actor, input.currentPassword);
       const passwordHash = isRight && (await hashPassword(input.password));
       const refusal = new Problem('current_password_wrong', { field: 'currentPassword' });
-      await judgeGuess(store, buckets, refusal, async (tx) => {
+      return judgeGuess(store, buckets, refusal, async (tx) => {
         const present = await tx.get('users', actor.id);
         if (!isRight || present.passwordHash !== actor.passwordHash) return false;
         await setPassword(tx, actor, { passwordHash }, sessionId);
         tx.audit(actor, 'users.password', actor);
-        return true;
+        return { deviceKey: deviceKeyOf(store, { ...actor, passwordHash }) };
       });
-      return {};
     },
   );
 

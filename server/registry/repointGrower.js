@@ -1,6 +1,7 @@
 const GROWER_FIELD = /growerIds?$/i;
 
-const namesGrower = (name, type) => type?.refersTo === 'growers' || GROWER_FIELD.test(name);
+const namesGrower = (name, type) =>
+  (type?.item ?? type)?.refersTo === 'growers' || GROWER_FIELD.test(name);
 
 /** A value with one grower's id in place of another's, however deep in its lists and objects. */
 const repointed = (value, isGrowerField, ids) => {

@@ -1,4 +1,7 @@
 import { scriptOf } from '../../domain/soundKey.js';
+import { loadActor } from '../accounts/actor.js';
+import createAccount from '../accounts/createAccount.js';
+import { performChange } from '../records/performChange.js';
 
 const NEIGHBOURS = [
   'Kamala Herath',
@@ -12,7 +15,19 @@ const NEIGHBOURS = [
 
 const bookNo = (number) => String(number).padStart(4, '0');
 
-export default async ({ tx, users, centers, create }) => {
+const addAskingGrower = async ({ tx, secret, users, centers }) => {
+  const { district, passwordHash } = users.grower;
+  const person = { name: 'Indrani Mallika', phone: '0771000008', role: 'grower', language: 'si' };
+  const { id } = await createAccount(tx, secret, { ...person, district, passwordHash });
+  await performChange(tx, await loadActor(tx, id), {
+    kind: 'joinRequests',
+    op: 'create',
+    id: 'sample-join',
+    fields: { centerId: centers.main.id },
+  });
+};
+
+export default async ({ tx, secret, users, centers, create }) => {
   const place = (account, { id: centerId, factoryId, dealerId }) =>
     tx.update('growers', users[account].growerId, {
       centerId,
@@ -40,5 +55,6 @@ export default async ({ tx, users, centers, create }) => {
     centerId: centers.other.id,
     leafBookNo: bookNo(201),
   });
+  await addAskingGrower({ tx, secret, users, centers });
   return { growers };
 };

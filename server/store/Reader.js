@@ -1,5 +1,4 @@
-import chunks from './chunks.js';
-
+import chunks from '../../domain/chunks.js';
 /** Reads records by kind name, each from the database once. Use one for one request. */
 export default class Reader {
   constructor(db, resources) {

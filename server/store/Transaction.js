@@ -1,7 +1,7 @@
+import chunks from '../../domain/chunks.js';
 import { withInitials } from '../../domain/changes.js';
 import { changedFields } from '../../domain/sameValue.js';
 import { randomToken } from '../ids.js';
-import chunks from './chunks.js';
 import Reader from './Reader.js';
 
 const ROWS_AT_ONCE = 2000;

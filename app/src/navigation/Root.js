@@ -36,7 +36,10 @@ const Root = () => {
     () => linkingFor({ first, screens, tabs: TABS[audience] ?? [] }),
     [first, screens, audience],
   );
-  const stacked = Object.entries(screens).filter(([name]) => name !== 'Home');
+  // When the account changes, the stack starts again at whichever screen is listed first.
+  const stacked = Object.entries(screens)
+    .filter(([name]) => name !== 'Home')
+    .sort(([one], [other]) => (other === first) - (one === first));
   return (
     <DeclaredContext.Provider value={declared}>
       <NavigationContainer

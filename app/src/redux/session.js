@@ -4,10 +4,11 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import parseAddress from '../api/parseAddress';
 import { clientFor } from './connect';
 import ConnectionContext from './ConnectionContext';
-import { usePublicApi } from './hooks';
+import { useApi, usePublicApi } from './hooks';
 import { selectSession, signedIn, signedOut } from './sessionSlice';
 import {
   languageChosen,
+  selectDeviceKey,
   selectLanguage,
   selectServerAddress,
   serverChosen,
@@ -15,12 +16,14 @@ import {
 } from './settingsSlice';
 
 /**
- * `signIn({ phone, password })`, `register(fields)`, `signOut()`, `acceptSession(reply)` for other
+ * `signIn({ phone, password })`, `register(fields)`, `changePassword(fields)`, `signOut()`,
+ * `acceptSession(reply)` for other
  * routes that answer as login does, and `ended`, which is set when the server ended the session.
  */
 export const useSession = () => {
   const store = useStore();
   const api = usePublicApi();
+  const accountApi = useApi();
   const ended = useSelector(({ session }) => session.ended);
 
   return useMemo(() => {
@@ -41,14 +44,23 @@ export const useSession = () => {
       store.dispatch(signedOut());
       clientFor(store, address)('post', '/auth/logout', { body: { refreshToken } }).catch(() => {});
     };
+    const changePassword = async (fields) => {
+      const { deviceKey } = await accountApi.post('/auth/password', fields);
+      store.dispatch(signedIn({ ...selectSession(store.getState()), deviceKey }));
+    };
     return {
-      signIn: enter('/auth/login'),
+      changePassword,
+      signIn: (fields) =>
+        enter('/auth/login')({
+          ...fields,
+          deviceKey: selectDeviceKey(store.getState(), fields.phone),
+        }),
       register: enter('/auth/register'),
       acceptSession,
       signOut,
       ended,
     };
-  }, [store, api, ended]);
+  }, [store, api, accountApi, ended]);
 };
 
 /** `[language, setLanguage]`. It is null until chosen. A signed-in choice goes to the account too. */

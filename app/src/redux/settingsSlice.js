@@ -1,9 +1,16 @@
 import { createSlice } from '@reduxjs/toolkit';
 import config from '../services/config';
+import { signedIn } from './sessionSlice';
 
 const slice = createSlice({
   name: 'settings',
-  initialState: { language: null, serverAddress: null, serverInfo: {}, byAccount: {} },
+  initialState: {
+    language: null,
+    serverAddress: null,
+    serverInfo: {},
+    byAccount: {},
+    deviceKeys: {},
+  },
   reducers: {
     languageChosen: (state, { payload }) => ({ ...state, language: payload }),
     serverChosen: (state, { payload }) => ({ ...state, serverAddress: payload }),
@@ -19,6 +26,12 @@ const slice = createSlice({
       },
     }),
   },
+  // Kept after signing out: with it, strangers' wrong guesses cannot lock this phone out.
+  extraReducers: (builder) =>
+    builder.addCase(signedIn, (state, { payload: { address, user, deviceKey } }) => ({
+      ...state,
+      deviceKeys: { ...state.deviceKeys, [`${address}-${user.phone}`]: deviceKey },
+    })),
 });
 
 export const { languageChosen, serverChosen, serverDescribed, remembered } = slice.actions;
@@ -26,5 +39,8 @@ export const { languageChosen, serverChosen, serverDescribed, remembered } = sli
 export const selectLanguage = ({ settings }) => settings.language;
 
 export const selectServerAddress = ({ settings }) => settings.serverAddress ?? config.serverAddress;
+
+export const selectDeviceKey = (state, phone) =>
+  state.settings.deviceKeys[`${selectServerAddress(state)}-${phone}`];
 
 export default slice.reducer;

@@ -1,9 +1,9 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import chunks from '../../../domain/chunks.js';
 import Problem from '../../../domain/Problem.js';
 import { MAX_ROWS, tooManyRows } from '../../../domain/spreadsheetLimits.js';
 import readCsv from '../../spreadsheets/readCsv.js';
 import readWorkbook, { isWorkbook } from '../../spreadsheets/readWorkbook.js';
-import chunks from '../../store/chunks.js';
 import { columnsOf, fieldHeadedBy, findHeader, looseKey } from './headings.js';
 import readRow, { textOf } from './readRow.js';
 

@@ -1,5 +1,7 @@
+export { default as accounts } from './accounts';
 export { default as bags } from './bags';
 export { default as calendar } from './calendar';
+export { default as centers } from './centers';
 export { default as common } from './common';
 export { default as districts } from './districts';
 export { default as entry } from './entry';
@@ -8,8 +10,9 @@ export { default as home } from './home';
 export { default as leafBook } from './leafBook';
 export { default as messages } from './messages';
 export { default as money } from './money';
-export { default as scanning } from './scanning';
+export { default as registry } from './registry';
 export { default as registryImport } from './registryImport';
+export { default as scanning } from './scanning';
 export { default as shared } from './shared';
 export { default as sync } from './sync';
 export { default as weighing } from './weighing';
