@@ -31,6 +31,7 @@ const RecordList = ({ title, actions, toolbar, footer, wide, search, filters, ..
     : found;
   return (
     <Screen
+      blue
       scroll={false}
       title={title}
       wide={wide}
