@@ -36,5 +36,5 @@ export const serveInProcess = async (t, data, ...words) => {
     });
     run.ended.then(({ output }) => reject(new Error(output)));
   });
-  return { url, stop };
+  return { url, stop, pid: run.child.pid };
 };
