@@ -10,22 +10,8 @@ const isFailedApiCall = (message) =>
   message.text().startsWith('Failed to load resource') &&
   !message.location().url.includes('/assets/');
 
-/**
- * One person's browser, at the app's first screen after choosing `language` (null stays on that
- * choice). Other options go to Playwright's context: `viewport`, `geolocation`, `permissions`...
- * The finders take a translation key and its values, and see only the screen in front.
- */
-export default async (browser, url, { language = 'en', ...contextOptions }) => {
-  const context = await browser.newContext({ ...PHONE, baseURL: url, ...contextOptions });
-  context.setDefaultTimeout(PATIENCE_MS);
-  const errors = [];
-  context.on('weberror', (event) => errors.push(event.error().stack));
-  context.on('console', (message) => {
-    if (message.type() === 'error' && !isFailedApiCall(message)) errors.push(message.text());
-  });
-
+const openTab = async ({ context, errors, t }) => {
   const page = await context.newPage();
-  const t = translatorFor(language ?? 'en');
   const inFront = page.locator(':not([aria-hidden=true] *)').filter({ visible: true });
   const byRole = (role) => (key, values) =>
     page.getByRole(role, { name: t(key, values), exact: true });
@@ -55,6 +41,8 @@ export default async (browser, url, { language = 'en', ...contextOptions }) => {
       await page.waitForFunction(() => navigator.serviceWorker.controller);
       await context.setOffline(true);
     },
+    /** Another tab of the same browser, with finders of its own. */
+    openTab: () => openTab({ context, errors, t }),
     goOnline: () => context.setOffline(false),
     /** Saves screenshots/NAME-LANGUAGE.png. */
     async screenshot(name) {
@@ -64,6 +52,24 @@ export default async (browser, url, { language = 'en', ...contextOptions }) => {
   };
 
   await page.goto('/');
-  if (language) await page.getByRole('button', { name: LANGUAGE_NAMES[language] }).click();
+  return phone;
+};
+
+/**
+ * One person's browser, at the app's first screen after choosing `language` (null stays on that
+ * choice). Other options go to Playwright's context: `viewport`, `geolocation`, `permissions`...
+ * The finders take a translation key and its values, and see only the screen in front.
+ */
+export default async (browser, url, { language = 'en', ...contextOptions }) => {
+  const context = await browser.newContext({ ...PHONE, baseURL: url, ...contextOptions });
+  context.setDefaultTimeout(PATIENCE_MS);
+  const errors = [];
+  context.on('weberror', (event) => errors.push(event.error().stack));
+  context.on('console', (message) => {
+    if (message.type() === 'error' && !isFailedApiCall(message)) errors.push(message.text());
+  });
+
+  const phone = await openTab({ context, errors, t: translatorFor(language ?? 'en') });
+  if (language) await phone.page.getByRole('button', { name: LANGUAGE_NAMES[language] }).click();
   return phone;
 };

@@ -4,12 +4,14 @@ import { PersistGate } from 'redux-persist/integration/react';
 import connect from './connect';
 import ConnectionContext from './ConnectionContext';
 import { selectAccountKey } from './sessionSlice';
+import shareSession from './shareSession';
 import createStore from './store';
 
 const ConnectionProvider = ({ children }) => {
   const store = useStore();
   const accountKey = useSelector(selectAccountKey);
   const connection = useMemo(() => accountKey && connect(store), [store, accountKey]);
+  useEffect(() => shareSession(store), [store]);
   useEffect(() => connection?.start(), [connection]);
   return <ConnectionContext value={connection}>{children}</ConnectionContext>;
 };

@@ -1,6 +1,7 @@
 import createApi from '../api/createApi';
 import createClient from '../api/createClient';
 import gzip from '../services/gzip';
+import protectStorage from '../services/protectStorage';
 import randomBytes from '../services/randomBytes';
 import openStorage from '../services/storage';
 import onSyncHint from '../services/syncHints';
@@ -37,6 +38,7 @@ export default (store) => {
     // A store that cannot be read is reported by the sync that follows.
     const catchUp = () => engine.replica.transact().catch(() => {});
     catchUp();
+    protectStorage();
     const otherTabs = openChannel(accountKey, catchUp);
     const stops = [
       engine.on('written', otherTabs.post),

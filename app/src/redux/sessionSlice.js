@@ -9,12 +9,13 @@ const slice = createSlice({
       current: { address, accessToken, refreshToken, user },
       ended: false,
     }),
+    sessionShared: (state, { payload }) => payload,
     signedOut: () => ({ current: null, ended: false }),
     sessionEnded: () => ({ current: null, ended: true }),
   },
 });
 
-export const { signedIn, signedOut, sessionEnded } = slice.actions;
+export const { signedIn, signedOut, sessionEnded, sessionShared } = slice.actions;
 
 export const selectSession = ({ session }) => session.current;
 

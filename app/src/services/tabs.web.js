@@ -31,9 +31,9 @@ const withOpenTransaction = async (name, task) => {
 export const withLock = (name, task) =>
   window.isSecureContext ? navigator.locks.request(name, task) : withOpenTransaction(name, task);
 
-/** A way to nudge the other tabs that opened the same name. */
-export const openChannel = (name, onNudge) => {
+/** A way to tell the other tabs that opened the same name. */
+export const openChannel = (name, onMessage) => {
   const channel = new BroadcastChannel(name);
-  channel.onmessage = onNudge;
-  return { post: () => channel.postMessage(null), close: () => channel.close() };
+  channel.onmessage = ({ data }) => onMessage(data);
+  return { post: (message) => channel.postMessage(message), close: () => channel.close() };
 };

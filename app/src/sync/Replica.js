@@ -3,7 +3,7 @@ import { inOrder } from './queue/entries.js';
 import Overlay from './queue/Overlay.js';
 import Disk from './storage/Disk.js';
 import Edits from './storage/Edits.js';
-import { folderOf, isAlwaysLoaded, QUEUE, RECORDS } from './storage/layout.js';
+import { folderOf, isAlwaysLoaded, JOURNAL, QUEUE, RECORDS } from './storage/layout.js';
 
 /** Whether a shelf (a day or a month) overlaps any of some days or months. */
 export const inPeriods = (shelf, periods) =>
@@ -93,10 +93,11 @@ export default class Replica {
     });
   }
 
-  /** Frees the history that no screen is showing. */
+  /** Frees the history that no screen is showing. Today's journal stays, as every send adds to it. */
   release() {
+    const journal = JOURNAL + this.disk.meta.journalDay;
     for (const name of this.disk.loaded.keys()) {
-      if (!this.#isWanted(name)) this.disk.loaded.delete(name);
+      if (name !== journal && !this.#isWanted(name)) this.disk.loaded.delete(name);
     }
   }
 

@@ -79,7 +79,7 @@ export default ({ user, api, storage, lock, newId, now = Date.now, uploads = NO_
       online: !UNREACHED.includes(problem?.code),
       syncing: false,
       progress: null,
-      problem: problem && { code: problem.code ?? 'server_failed', params: problem.params },
+      problem: problem && { code: problem.code ?? 'app_failed', params: problem.params },
     });
     return problem;
   };

@@ -1,0 +1,2 @@
+/** Asks the browser not to clear the queue to make room. Pages on plain HTTP cannot ask. */
+export default () => navigator.storage?.persist();
