@@ -76,7 +76,9 @@ export default [
   {
     files: [...APP, ...JEST],
     ignores: APP_IN_NODE,
-    languageOptions: { globals: { __DEV__: 'readonly', requestAnimationFrame: 'readonly' } },
+    languageOptions: {
+      globals: { __DEV__: 'readonly', FileReader: 'readonly', requestAnimationFrame: 'readonly' },
+    },
     // Without an extension, the bundler can choose a file's .web.js twin.
     rules: { 'import/extensions': ['error', 'ignorePackages', { js: 'never' }] },
   },

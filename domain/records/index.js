@@ -8,6 +8,7 @@ import expenses from './expenses.js';
 import factories from './factories.js';
 import growers from './growers.js';
 import income from './income.js';
+import inspections from './inspections.js';
 import lands from './lands.js';
 import joinRequests from './joinRequests.js';
 import leafEntries from './leafEntries.js';
@@ -35,8 +36,9 @@ export default {
   factories,
   growers,
   income,
-  lands,
+  inspections,
   joinRequests,
+  lands,
   leafEntries,
   messages,
   payoutRuns,

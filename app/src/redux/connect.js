@@ -2,6 +2,7 @@ import createApi from '../api/createApi';
 import createClient from '../api/createClient';
 import gzip from '../services/gzip';
 import protectStorage from '../services/protectStorage';
+import photoFiles from '../services/photos/files';
 import randomBytes from '../services/randomBytes';
 import openStorage from '../services/storage';
 import onSyncHint from '../services/syncHints';
@@ -9,6 +10,7 @@ import { openChannel, withLock } from '../services/tabs';
 import createEngine from '../sync/createEngine';
 import createIds from '../sync/createIds';
 import createScheduler from '../sync/createScheduler';
+import createPhotos from '../sync/photos/createPhotos';
 import { selectAccountKey, selectSession, sessionEnded, signedIn } from './sessionSlice';
 import { selectLanguage } from './settingsSlice';
 
@@ -25,12 +27,21 @@ export default (store) => {
     renew: (reply) => store.dispatch(signedIn({ ...reply, address })),
     end: () => store.dispatch(sessionEnded()),
   });
-  const engine = createEngine({
-    user,
+  const shared = {
     api,
-    storage: openStorage(accountKey),
     lock: (name, task) => withLock(`${accountKey}/${name}`, task),
     newId: createIds(randomBytes),
+  };
+  const photos = createPhotos({
+    ...shared,
+    files: photoFiles,
+    storage: openStorage(`${accountKey}/photos`),
+  });
+  const engine = createEngine({
+    ...shared,
+    user,
+    storage: openStorage(accountKey),
+    uploads: photos,
   });
   const scheduler = createScheduler(engine);
 
@@ -43,11 +54,12 @@ export default (store) => {
     const stops = [
       engine.on('written', otherTabs.post),
       otherTabs.close,
+      photos.start(engine, scheduler.syncNow),
       scheduler.start(),
       onSyncHint(scheduler.syncNow),
     ];
     return () => stops.forEach((stop) => stop());
   };
 
-  return { api, engine, syncNow: scheduler.syncNow, start };
+  return { api, engine, photos, syncNow: scheduler.syncNow, start };
 };

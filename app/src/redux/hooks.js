@@ -85,6 +85,9 @@ export const useArrivals = (onArrivals) => {
 /** `{ get, post, put, delete, upload }`, for commands that need the server now. */
 export const useApi = () => useContext(ConnectionContext)?.api;
 
+/** This device's photos for the account: see sync/photos/createPhotos.js. */
+export const usePhotos = () => useContext(ConnectionContext)?.photos;
+
 /** The same calls without an account. */
 export const usePublicApi = () => {
   const store = useStore();

@@ -40,6 +40,11 @@ export default {
     goodTint: '#E2F4E7',
     waitingTint: '#FFF1D6',
     errorTint: '#FDE9E7',
+    // The first two are also in the tiles: see scripts/makeTiles.js.
+    mapLand: '#EEF6EA',
+    mapSea: '#C9EAF7',
+    mapParcel: 'rgba(20, 96, 47, 0.25)',
+    mapUser: '#1A73E8',
     scrim: 'rgba(0, 30, 50, 0.55)',
     clear: 'transparent',
   },
@@ -73,6 +78,13 @@ export default {
   },
   /** Props for a header's title. Tamil letters are wide, and read well a size smaller. */
   barTitles: { en: barTitle(20), si: barTitle(20), ta: barTitle(18) },
+  pen: {
+    stroke: '#003A60',
+    strokeWidth: 2,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+    fill: 'none',
+  },
   pressed: { opacity: 0.65 },
   shadow: { boxShadow: '0 2px 8px rgba(0, 30, 50, 0.25)' },
   /** A length that grows with the reader's text size: the width at which a line should wrap. */

@@ -1,7 +1,23 @@
 import { useEffect } from 'react';
+import { files } from './files';
 
 const showing = new Set();
 let status = 'authorized';
+let scene = null;
+
+const imageOf = (width, height) => ({
+  width,
+  height,
+  resizeAsync: async (...size) => imageOf(...size),
+  saveToTemporaryFileAsync: async (format, quality) => {
+    camera.saved.push({ width, height, format, quality });
+    return files.cache(scene);
+  },
+});
+
+const photoOutput = {
+  capturePhoto: async () => ({ toImageAsync: async () => imageOf(1440, 1920), dispose() {} }),
+};
 
 const Camera = ({ outputs, isActive, onStarted }) => {
   useEffect(() => {
@@ -17,6 +33,8 @@ const Camera = ({ outputs, isActive, onStarted }) => {
 export const camera = {
   library: {
     Camera,
+    CommonResolutions: {},
+    usePhotoOutput: () => photoOutput,
     useCameraDevice: () => 'back camera',
     useCameraPermission: () => ({
       hasPermission: status === 'authorized',
@@ -24,6 +42,12 @@ export const camera = {
       requestPermission: camera.refuse,
     }),
     useObjectOutput: ({ onObjectsScanned }) => onObjectsScanned,
+  },
+  /** The size and format of each photo that was saved. */
+  saved: [],
+  /** The bytes of the photos to come. */
+  pointAt: (bytes) => {
+    scene = bytes;
   },
   refuse: async () => false,
   setPermission: (value) => {

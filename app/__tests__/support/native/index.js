@@ -4,6 +4,7 @@ import { camera as mockCamera } from './camera';
 import { datePicker } from './datePicker';
 import { documents } from './documents';
 import { files } from './files';
+import { gallery } from './gallery';
 import { location } from './location';
 import { network } from './network';
 import { nfc } from './nfc';
@@ -13,6 +14,7 @@ import { storage } from './storage';
 
 Object.assign(NativeModules, {
   HtmlToPdf: printer.pdfModule,
+  ImagePicker: gallery.nativeModule,
   Networking: network.networkingModule,
   NfcManager: nfc.nativeModule,
   NotifeeApiModule: notifications.nativeModule,
@@ -34,6 +36,8 @@ jest.mock(
 );
 
 jest.mock('react-native-vision-camera', () => mockCamera.library);
+jest.mock('react-native-maps', () => require('./maps').default);
+jest.mock('react-native-webview', () => require('./webView').webView.library);
 
 // Collectors carry Android phones, so NFC is loaded as Android's although Jest plays an iPhone.
 Platform.OS = 'android';

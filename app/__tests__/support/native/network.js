@@ -1,5 +1,9 @@
 import { gzipSync } from 'node:zlib';
 import { DeviceEventEmitter } from 'react-native';
+import { files } from './files';
+
+// A test may give the app React Native's own.
+const NodeFormData = FormData;
 
 const underWay = new Map();
 let lastId = 0;
@@ -13,8 +17,20 @@ const connection = () => ({
   details: online ? { isConnectionExpensive: true } : null,
 });
 
+/** A phone reads each file of a form from its address. */
+const formOf = (parts) => {
+  const form = new NodeFormData();
+  for (const { fieldName, uri, name, type } of parts) {
+    const bytes = files.written.get(uri.replace('file://', ''));
+    if (!bytes) throw new Error(`Could not retrieve file for uri ${uri}`);
+    form.append(fieldName, new File([bytes], name, { type }));
+  }
+  return form;
+};
+
 /** Both platforms gzip a string body themselves when the header asks for it. */
 const bodyOf = ({ data, headers }) => {
+  if (data.formData) return formOf(data.formData);
   if (data.base64) return Buffer.from(data.base64, 'base64');
   const gzip = new Headers(headers).get('content-encoding') === 'gzip';
   return gzip ? gzipSync(data.string) : data.string;

@@ -1,54 +1,7 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
-import { Camera, useCameraDevice, useCameraPermission } from 'react-native-vision-camera';
+import BackCamera from './BackCamera';
 import useQrOutput from './useQrOutput';
 
-// The list of cameras is empty both while it loads and when there are none.
-const DEVICE_WAIT_MS = 3000;
-
-const useIsForeground = () => {
-  const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
-  useEffect(() => {
-    const change = AppState.addEventListener('change', (now) => setIsForeground(now === 'active'));
-    return () => change.remove();
-  }, []);
-  return isForeground;
-};
-
-/**
- * The back camera's picture. `onText` repeats while a QR code is in view. `onState` must be
- * stable, and gets 'looking', 'denied' or 'missing'.
- */
-const QrCamera = ({ onText, onState, style }) => {
-  const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
-  const device = useCameraDevice('back');
-  const output = useQrOutput(onText);
-  const isForeground = useIsForeground();
-
-  useEffect(() => {
-    if (hasPermission) return;
-    const deny = () => onState('denied');
-    if (canRequestPermission) requestPermission().then((granted) => granted || deny(), deny);
-    else deny();
-  }, [hasPermission, canRequestPermission, requestPermission, onState]);
-
-  useEffect(() => {
-    if (device || !hasPermission) return undefined;
-    const timer = setTimeout(() => onState('missing'), DEVICE_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, [device, hasPermission, onState]);
-
-  if (!hasPermission || !device) return null;
-  return (
-    <Camera
-      style={style}
-      device={device}
-      outputs={[output]}
-      isActive={isForeground}
-      onStarted={() => onState('looking')}
-      onError={() => onState('missing')}
-    />
-  );
-};
+/** A BackCamera whose `onText` repeats while a QR code is in view. */
+const QrCamera = ({ onText, ...props }) => <BackCamera output={useQrOutput(onText)} {...props} />;
 
 export default QrCamera;

@@ -1,0 +1,3 @@
+import DrawnMap from './DrawnMap';
+
+export default DrawnMap;

@@ -1,0 +1,33 @@
+export default {
+  queue: 'To inspect',
+  noTasks: 'No lands or subsidy applications are waiting.',
+  seeAll: 'See all %{value}',
+  types: {
+    land: 'Land verification',
+    subsidy: 'Subsidy application',
+  },
+  submittedOn: 'Submitted',
+  message: 'Message the grower',
+  write: 'Write the report',
+  report: 'Inspection report',
+  reports: 'Inspection reports',
+  noReports: 'Reports appear here once they are written.',
+  findings: 'Findings',
+  decision: 'Decision',
+  choices: {
+    approved: 'Approve',
+    rejected: 'Reject',
+  },
+  decisions: {
+    approved: 'Approved',
+    rejected: 'Rejected',
+  },
+  inspectorSig: 'Inspector’s signature',
+  growerSig: 'Grower’s signature',
+  tapToSign: 'Tap to sign',
+  signHere: 'Sign in the box with a finger.',
+  clear: 'Clear',
+  submit: 'Submit the report',
+  notApplied: 'For an earlier boundary',
+  outdated: 'The boundary was changed after this inspection, so its decision does not apply.',
+};

@@ -1,0 +1,2 @@
+// A browser has pickFromCamera instead.
+export default null;
