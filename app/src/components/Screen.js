@@ -14,8 +14,7 @@ const { colors, space } = theme;
 /**
  * The frame of every screen. The content scrolls, padded and spaced, unless `scroll={false}` leaves
  * that to a list. `toolbar` stays under the title and `footer` at the bottom. `band` is drawn on the
- * blue band, and scrolls away with the content. `wide` uses more of a desktop. `blue` gives a plain
- * header the band's colour, as lists have. `blue` colours
+ * blue band, and scrolls away with the content. `wide` uses more of a desktop. `blue` colours
  * the title line alone.
  */
 const Screen = ({
@@ -34,7 +33,7 @@ const Screen = ({
   const { name } = useRoute();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isTab = useContext(TabContext);
-  const isBlue = Boolean(blue || isTab || band || toolbar);
+  const isBlue = Boolean(isTab || band || toolbar);
   return (
     <View
       testID={`screen-${name}`}
