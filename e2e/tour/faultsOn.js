@@ -2,6 +2,8 @@ import axe from 'axe-core';
 import inspectPage from './inspectPage.js';
 import wordingFaults from './wordingFaults.js';
 
+const FURTHER_LOOKS = 10;
+
 const accessFaults = async (page) => {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
@@ -17,7 +19,12 @@ const accessFaults = async (page) => {
 
 /** Everything wrong with what a page shows now. `typed` is the names that may stay in English. */
 export default async (page, { language, typed = [], access = true }) => {
-  const { faults, texts } = await page.evaluate(inspectPage);
+  let { faults, texts } = await page.evaluate(inspectPage);
+  // A list measures its rows after drawing them, so a fault counts only if it stays.
+  for (let look = 0; look < FURTHER_LOOKS && faults.length > 0; look += 1) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    ({ faults, texts } = await page.evaluate(inspectPage));
+  }
   return [
     ...faults,
     ...wordingFaults(texts, language, typed),

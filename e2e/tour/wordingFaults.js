@@ -1,5 +1,6 @@
 // Names of things that Sinhala and Tamil also write in Latin letters. Capitals alone (QR) always pass.
-const BORROWED = /\b(English|Excel|xlsx|WebP|Android|iPhone|GeoNames|Natural Earth|Open-Meteo)\b/g;
+const BORROWED =
+  /\b(English|Excel|Save As|xlsx|WebP|Android|iPhone|GeoNames|Natural Earth|Open-Meteo)\b/g;
 
 const ADDRESS_OR_CODE = /\S*(\d|:\/\/)\S*/g;
 

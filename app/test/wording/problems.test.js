@@ -11,7 +11,7 @@ const source = sourceOf('domain', 'server', 'app/src');
 
 // The first argument of `new Problem`, which may choose between two codes.
 const THROWN = /new Problem\(\s*(?:[^'()]*\?\s*)?'(\w+)'/g;
-const THROWN_OTHERWISE = /new Problem\([^()]*\?\s*'\w+'\s*:\s*'(\w+)'/g;
+const THROWN_OTHERWISE = /new Problem\([^(){]*\?\s*'\w+'\s*:\s*'(\w+)'/g;
 // The last argument of a zod check is its message, which is a code.
 const IN_SCHEMA =
   /(?:\bz\s*\.(?:string|number|boolean|enum|array|object|looseObject|iso\.date)|\.(?:min|max|gte?|lte?|regex|refine|addIssue))\((?:[^;]{0,120}?,\s*)??'([a-z]+(?:_[a-z]+)+|required)',?\s*\)/g;

@@ -18,7 +18,6 @@ export default {
   print: 'Print',
   retry: 'Try again',
   all: 'All',
-  total: 'Total',
   today: 'Today',
   date: 'Date',
   month: 'Month',

@@ -18,7 +18,6 @@ export default {
   print: 'මුද්‍රණය කරන්න',
   retry: 'නැවත උත්සාහ කරන්න',
   all: 'සියල්ල',
-  total: 'එකතුව',
   today: 'අද',
   date: 'දිනය',
   month: 'මාසය',

@@ -18,7 +18,6 @@ export default {
   print: 'அச்சிடு',
   retry: 'மீண்டும் முயல்க',
   all: 'அனைத்தும்',
-  total: 'மொத்தம்',
   today: 'இன்று',
   date: 'திகதி',
   month: 'மாதம்',
