@@ -29,6 +29,13 @@ const readWeighings = async (reader, factoryId, month) => {
   return rows.map(reader.resources.weighings.fromRow);
 };
 
+const readGrowers = async (reader, factoryId) =>
+  (await reader.query())
+    .selectFrom('growers')
+    .select(['id', 'name', 'leafBookNo', 'centerId', 'factoryId'])
+    .where((eb) => eb.and({ factoryId, deleted: 0 }))
+    .execute();
+
 /** A month's `price` and `ledger`, from what an account of the office can see. */
 export default async (reader, actor, month) => {
   const { factoryId } = actor;
@@ -38,7 +45,7 @@ export default async (reader, actor, month) => {
   const prices = await reader.find('prices', { factoryId, month });
   const weighings = visible('weighings', await readWeighings(reader, factoryId, month));
   const payouts = visible('payouts', await reader.find('payouts', { factoryId, month }));
-  const growers = visible('growers', await reader.find('growers', { factoryId }));
+  const growers = visible('growers', await readGrowers(reader, factoryId));
   const growersById = new Map(growers.map((grower) => [grower.id, grower]));
   const growerOf = (id) => growersById.get(id);
   return { price: prices[0], ledger: ledgerOf({ weighings, prices, payouts, growerOf }) };

@@ -51,6 +51,7 @@ const BudgetsScreen = ({ navigation }) => {
         <Row
           title={t.month(month)}
           figure={t.rupees(amountLkr)}
+          caption={t('money.budget')}
           sync={sync}
           onPress={() => navigation.navigate('Budget', { id })}
         >

@@ -44,7 +44,8 @@ const LedgerScreen = ({ navigation }) => {
           line={line}
           title={line.growerName}
           subtitle={bookText(t, line)}
-          caption={t.kg(line.kg)}
+          figure={t.kg(line.kg)}
+          caption={amountText(t, line.amountLkr)}
           onPress={() => navigation.navigate('GrowerLedger', { growerId: line.growerId, month })}
         />
       )}
