@@ -106,6 +106,7 @@ test('the desk that loses a race for a month’s price is told, and can overrule
 
   await rowFor(phone, 'already has a price of Rs 199').click();
   await phone.button('money.replaceWith', { amount: 'Rs 201' }).click();
+  await phone.page.getByTestId('screen-Price').waitFor({ state: 'detached' });
   await rowFor(phone, /Rs.201/).waitFor();
   await phone.text('shared.sync.waiting').waitFor({ state: 'detached' });
   assert.equal((await otherDesk.get(`/prices/${id}`)).pricePerKg, 201);
