@@ -49,8 +49,8 @@ const DrawnMap = ({ view, shapes, onMove, onPress, onMarkerPress }) => {
           {line.length > 1 && <Polyline points={pointsOf(line)} {...shapeLooks.line} />}
         </Svg>
         <Bearings view={view} />
-        {user && pin({ ...user, isUser: true })}
         {markers.map(pin)}
+        {user && pin({ ...user, isUser: true })}
       </View>
     </View>
   );

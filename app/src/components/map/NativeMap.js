@@ -103,8 +103,8 @@ const NativeMap = ({ view, shapes: { polygon, line, markers, user }, ...on }) =>
         {line.length > 1 && (
           <Polyline coordinates={line.map(coordinateOf)} {...lookOf(shapeLooks.line)} />
         )}
-        {user && pin({ ...user, isUser: true })}
         {markers.map(pin)}
+        {user && pin({ ...user, isUser: true })}
       </Maps>
       <Bearings view={viewOf(region, view)} />
     </>

@@ -5,7 +5,7 @@ import { placeOf, screenPointOf } from '../../services/map/mercator';
 import towns from '../../services/map/towns';
 import theme from '../../themes';
 
-const ROOM = { width: 110, height: 28 };
+const ROOM = { width: 90, height: 28 };
 
 // Further out, only the towns whose names are translated are shown.
 const SMALL_TOWN_ZOOM = 10;
@@ -16,7 +16,10 @@ const townsIn = (view) => {
   for (const town of towns) {
     const { x, y } = screenPointOf(view, placeOf(town));
     const isWanted = town.isDistrict || view.zoom >= SMALL_TOWN_ZOOM;
-    const isInView = x > 0 && x < view.width && y > 0 && y < view.height;
+    const isInView =
+      Math.abs(x - view.width / 2) < (view.width - ROOM.width) / 2 &&
+      y > ROOM.height &&
+      y < view.height - ROOM.height;
     const crowds = (other) =>
       Math.abs(other.x - x) < ROOM.width && Math.abs(other.y - y) < ROOM.height;
     if (isWanted && isInView && !shown.some(crowds)) shown.push({ ...town, x, y });

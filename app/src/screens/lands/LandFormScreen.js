@@ -4,6 +4,7 @@ import TextField from '../../components/form/TextField';
 import Notice from '../../components/Notice';
 import { useT } from '../../i18n';
 import { useAccount } from '../../redux/hooks';
+import DistrictField from '../accounts/DistrictField';
 import BoundaryField from './BoundaryField';
 
 const LandFormScreen = ({ navigation, route }) => {
@@ -35,7 +36,7 @@ const LandFormScreen = ({ navigation, route }) => {
             hint={t('lands.varietyHint')}
             optional
           />
-          <SelectField name='district' label={t('common.district')} labelOf={t.district} />
+          <DistrictField />
           <BoundaryField />
         </>
       )}

@@ -51,18 +51,17 @@ export default ({ api, files, storage, lock, newId, now = Date.now }) => {
     }
   };
 
+  // The queue is read again after each change's photos, since it may have grown meanwhile.
   const uploadQueued = async () => {
-    for (const entry of queue().filter((one) => urlsOf(one).length > 0 && !isFinallyRefused(one))) {
-      const ids = unsentOf(entry, await readIndex());
-      for (const id of ids) {
-        await upload(id);
-        await note(id, ({ sentFor }) => ({
-          usedAt: now(),
-          sentFor: [...sentFor, attemptOf(entry)],
-        }));
-      }
-      if (ids.length > 0) serving?.onSent();
+    const index = await readIndex();
+    const entry = queue().find((one) => !isFinallyRefused(one) && unsentOf(one, index).length > 0);
+    if (!entry) return;
+    for (const id of unsentOf(entry, index)) {
+      await upload(id);
+      await note(id, ({ sentFor }) => ({ usedAt: now(), sentFor: [...sentFor, attemptOf(entry)] }));
     }
+    serving?.onSent();
+    await uploadQueued();
   };
 
   // They are kept for as long as their record could be sent again.

@@ -41,6 +41,8 @@ export default ({ address, session, disk = createDisk(), deliver, timeoutMs }) =
     };
     const adapter = async (request) => {
       if (isDead) throw new Error('The app was killed');
+      // Phones and browsers add a form's own type. Node's adapter does only if there is no such header.
+      if (request.data instanceof FormData) request.headers.delete('Content-Type');
       return phone.link(request, deliver ?? axios.getAdapter('http'));
     };
     const client = createClient({
@@ -77,6 +79,7 @@ export default ({ address, session, disk = createDisk(), deliver, timeoutMs }) =
 
     return {
       ...launch,
+      api,
       engine,
       changes: engine.changes,
       sync: engine.sync,
