@@ -18,7 +18,8 @@ export default {
     date: day(),
     category: choice(EXPENSE_CATEGORIES),
     amountLkr: rupees(),
-    landId: ref('lands', { optional: true }),
+    // It may have been deleted on another phone since it was chosen.
+    landId: ref('lands', { optional: true, unseen: true }),
     note: note(),
     ...derived({ growerId: identifier() }),
   },

@@ -25,11 +25,19 @@ const onePerMonth =
     if (first) throw new Problem(code, { field: amount, amount: first[amount] });
   };
 
+const onOwnLand = {
+  ...growersOwn,
+  prepare: ({ actor, refs: { landId: land } }) => {
+    if (land && land.growerId !== actor.growerId)
+      throw new Problem('reference_unknown', { field: 'landId' });
+  },
+};
+
 const payer = { roles: ['factory'], allow: ({ actor }) => actor.canPay, audited: true };
 const dealer = { roles: ['dealer'] };
 
 export default [
-  defineResource(expenses, privateBook),
+  defineResource(expenses, { ...privateBook, create: onOwnLand, update: onOwnLand }),
   defineResource(income, privateBook),
   defineResource(prices, {
     audience: ({ factoryId }) => [channel.factoryCircle(factoryId)],
