@@ -9,6 +9,8 @@ const addPhoto = async (phone, buffer = PICTURE) => {
   await (await chooser).setFiles({ name: 'field.png', mimeType: 'image/png', buffer });
 };
 
+const openPad = (phone, key) => phone.page.getByRole('button', { name: phone.t(key) }).click();
+
 const sign = async (phone) => {
   const pad = phone.page.getByTestId('signature-pad');
   await pad.dragTo(pad, { sourcePosition: { x: 40, y: 120 }, targetPosition: { x: 220, y: 60 } });
@@ -30,7 +32,7 @@ test('acceptance check 7: a report needs both signatures and a photo, then verif
   await addPhoto(phone);
   await phone.button('photos.numbered', { number: 1 }).waitFor();
   await page.getByRole('radio', { name: phone.t('inspections.choices.approved') }).click();
-  await phone.button('inspections.inspectorSig').click();
+  await openPad(phone, 'inspections.inspectorSig');
   await page.getByTestId('signature-pad').click();
   await phone.button('common.done').click();
   await problem('signature_needed');
@@ -43,7 +45,7 @@ test('acceptance check 7: a report needs both signatures and a photo, then verif
   // The unfinished report outlives the app.
   await page.reload();
   await phone.button('photos.numbered', { number: 1 }).waitFor();
-  await phone.button('inspections.growerSig').click();
+  await openPad(phone, 'inspections.growerSig');
   await sign(phone);
   await phone.button('inspections.submit').click();
   await phone.text('inspections.types.subsidy').waitFor();
@@ -65,4 +67,24 @@ test('acceptance check 7: a report needs both signatures and a photo, then verif
   await grower.page.locator('img[src^="data:image/jpeg"]').waitFor({ state: 'attached' });
   assert.equal(await grower.page.getByTestId('signature').count(), 2);
   await grower.screenshot('report');
+});
+
+test('a subsidy’s task shows the grower’s photo, and leads to a thread with them', async (t) => {
+  const { server, open } = await startWorld(t);
+  const phone = await open({ as: 'inspector' });
+  await phone.text('inspections.types.subsidy').click();
+  await phone.button('photos.numbered', { number: 1 }).click();
+  await phone.page
+    .getByRole('dialog')
+    .locator('img[src^="data:image/png"]')
+    .waitFor({ state: 'attached' });
+  await phone.button('common.close').click();
+
+  await phone.button('inspections.message').click();
+  await phone.page.getByRole('textbox').fill('I will come on Friday.');
+  await phone.button('messages.send').click();
+  await phone.showing('I will come on Friday.').waitFor();
+  await phone.text('shared.sync.waiting').waitFor({ state: 'hidden' });
+  const messages = await (await server.as('grower')).list('/messages');
+  assert.ok(messages.some(({ text }) => text === 'I will come on Friday.'));
 });

@@ -51,7 +51,7 @@ test('a report made offline with the camera, gallery and pad outlives the cache 
   });
 
   for (const signer of ['inspections.inspectorSig', 'inspections.growerSig']) {
-    await phone.press(signer);
+    fireEvent.press(screen.getByRole('button', { name: new RegExp(phone.t(signer)) }));
     act(() => webView.sign([STROKE.slice(0, 1)]));
     await phone.press('common.done');
     await problem('signature_needed');

@@ -18,6 +18,9 @@ beforeEach(() => {
   network.setOnline(true);
 });
 
+// An answer that came after the last test would find React Native already torn down.
+afterAll(network.hangUp);
+
 const logged = jest.spyOn(console, 'error');
 
 // React reports missing keys and render loops this way. A test that expects one clears the spy.

@@ -9,7 +9,10 @@ const underWay = new Map();
 let lastId = 0;
 let online = true;
 
-const emit = (event, ...args) => DeviceEventEmitter.emit(event, args);
+// Read now, as a sync that was under way can still call after Jest has stopped loading modules.
+const events = DeviceEventEmitter;
+
+const emit = (event, ...args) => events.emit(event, args);
 
 const connection = () => ({
   type: online ? 'cellular' : 'none',
@@ -68,7 +71,7 @@ export const network = {
       const controller = new AbortController();
       underWay.set(lastId, controller);
       onCreated(lastId);
-      send(lastId, request, controller.signal);
+      controller.ended = send(lastId, request, controller.signal);
     },
     abortRequest: (id) => underWay.get(id)?.abort(),
   },
@@ -77,6 +80,11 @@ export const network = {
     addListener() {},
     removeListeners() {},
     getCurrentState: async () => connection(),
+  },
+  /** Cuts the link, and waits until the requests under way have been told. */
+  async hangUp() {
+    network.setOnline(false);
+    await Promise.all([...underWay.values()].map(({ ended }) => ended));
   },
   setOnline(value) {
     online = value;

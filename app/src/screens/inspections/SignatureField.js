@@ -76,7 +76,11 @@ const SignatureField = ({ name, label }) => {
       label={label}
       error={error && (value ? error : t.problem({ code: 'signature_needed' }))}
     >
-      <Touchable label={label} onPress={open} style={styles.target}>
+      <Touchable
+        label={`${label}: ${value ? t('inspections.signed') : t('inspections.tapToSign')}`}
+        onPress={open}
+        style={styles.target}
+      >
         {value ? (
           <Signature svg={value} />
         ) : (

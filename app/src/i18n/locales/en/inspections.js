@@ -25,6 +25,7 @@ export default {
   inspectorSig: 'Inspector’s signature',
   growerSig: 'Grower’s signature',
   tapToSign: 'Tap to sign',
+  signed: 'Signed',
   signHere: 'Sign in the box with a finger.',
   clear: 'Clear',
   submit: 'Submit the report',

@@ -25,6 +25,7 @@ export default {
   inspectorSig: 'පරීක්ෂකගේ අත්සන',
   growerSig: 'වගාකරුගේ අත්සන',
   tapToSign: 'අත්සන් කිරීමට ඔබන්න',
+  signed: 'අත්සන් කර ඇත',
   signHere: 'කොටුව තුළ ඇඟිල්ලෙන් අත්සන් කරන්න.',
   clear: 'මකන්න',
   submit: 'වාර්තාව ඉදිරිපත් කරන්න',
