@@ -12,7 +12,10 @@ import normalisePhone from './phone.js';
  */
 export const field = (storage, schema, options) => ({ storage, schema, ...options });
 
-export const CLIENT_ID = /^[A-Za-z0-9_-]{8,40}$/;
+// Ids are used as keys of objects, where a name such as `constructor` is found without being there.
+const INHERITED_NAMES = Object.getOwnPropertyNames(Object.prototype).join('|');
+
+export const CLIENT_ID = new RegExp(`^(?!(?:${INHERITED_NAMES})$)[A-Za-z0-9_-]{8,40}$`);
 
 /** Ids that the server makes hold a dot, which a client's cannot. */
 export const ANY_ID = /^[A-Za-z0-9_.-]{1,100}$/;
@@ -49,7 +52,11 @@ export const phone = (options) =>
   field('text', z.string('phone_invalid').max(40, 'phone_invalid').transform(readPhone), options);
 
 export const choice = (values, options) =>
-  field('text', z.enum(values, 'invalid_choice'), { values, ...options });
+  field('text', z.enum(values, 'invalid_choice'), {
+    values,
+    params: { choices: values },
+    ...options,
+  });
 
 export const district = (options) => choice(DISTRICTS, options);
 
@@ -118,6 +125,10 @@ export const instant = (options) =>
       ),
     options,
   );
+
+/** The id that a client gives to something new. */
+export const clientId = (options) =>
+  field('text', z.string('id_invalid').regex(CLIENT_ID, 'id_invalid'), options);
 
 /** Another record's id, which is not looked up. */
 export const identifier = (options) =>
