@@ -23,6 +23,12 @@ export default {
     si: 'මේ දැනටමත් ලියාපදිංචි වී ඇති %{name} විය හැක.',
     ta: 'இவர் ஏற்கனவே பதிவாகியுள்ள %{name} ஆக இருக்கலாம்.',
   },
+  tag_taken_elsewhere: {
+    status: 409,
+    en: 'This tag belongs to a grower of another centre.',
+    si: 'මෙම ටැගය වෙනත් ස්ථානයක වගාකරුවෙකුට අයත් වේ.',
+    ta: 'இந்த டேக் வேறொரு நிலையத்தின் செய்கையாளருக்கு உரியது.',
+  },
   tag_taken: {
     status: 409,
     en: 'This tag belongs to %{name}.',

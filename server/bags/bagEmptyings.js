@@ -13,9 +13,15 @@ export default defineResource(bagEmptyings, {
   ],
   create: {
     roles: BUYER_ROLES,
-    prepare: async ({ tx, record }) => {
-      const bags = await bagsOf(tx, record);
-      return { centerIds: [...new Set(bags.map((bag) => bag.centerId))].filter(Boolean) };
+    prepare: async ({ tx, actor, record }) => {
+      const known = await bagsOf(tx, record);
+      const own = known.filter((bag) => tx.resources.bags.isVisible(bag, actor));
+      // Another centre's bags are passed over. One that the server lacks may yet arrive.
+      const others = new Set(known.filter((bag) => !own.includes(bag)).map(({ id }) => id));
+      return {
+        bagIds: record.bagIds.filter((id) => !others.has(id)),
+        centerIds: [...new Set(own.map((bag) => bag.centerId))].filter(Boolean),
+      };
     },
     after: ({ tx, record }) => addStep(tx, record, stepOfEmptying(record)),
   },

@@ -18,14 +18,17 @@ export const requireFreeBookNo = async (tx, { id, factoryId, leafBookNo }) => {
 const otherTagHolder = async (tx, { id, factoryId, nfcTagUid }) =>
   (await tx.find('growers', { factoryId, nfcTagUid })).find((holder) => holder.id !== id);
 
-const checkPlace = async ({ tx, record, before }) => {
+const checkPlace = async ({ tx, actor, record, before }) => {
   // With neither a centre nor an account, nobody could see the record again.
   if (!record.centerId && !record.userId) throw new Problem('required', { field: 'centerId' });
   if (!record.district) throw new Problem('required', { field: 'district' });
   if (record.leafBookNo) await requireFreeBookNo(tx, record);
   if (record.nfcTagUid && record.nfcTagUid !== before?.nfcTagUid) {
     const holder = await otherTagHolder(tx, record);
-    if (holder) throw new Problem('tag_taken', { field: 'nfcTagUid', name: holder.name });
+    if (holder && tx.resources.growers.isVisible(holder, actor)) {
+      throw new Problem('tag_taken', { field: 'nfcTagUid', name: holder.name });
+    }
+    if (holder) throw new Problem('tag_taken_elsewhere', { field: 'nfcTagUid' });
   }
 };
 

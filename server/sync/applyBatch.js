@@ -2,6 +2,7 @@ import { inputFieldsOf, referencesOf } from '../../domain/changes.js';
 import { ANY_ID, CLIENT_ID, instant } from '../../domain/fields.js';
 import { parseFields } from '../../domain/parseFields.js';
 import Problem from '../../domain/Problem.js';
+import { isBuyer } from '../../domain/roles.js';
 import { createBlockers } from '../../domain/wire.js';
 import { loadActor } from '../accounts/actor.js';
 import { operationsOf } from '../records/performChange.js';
@@ -44,7 +45,7 @@ const preloadFor = async (tx, changes) => {
 /** Leaf that a suspended collector took before they knew is still the grower's, so it comes in. */
 export const mayDeliver = (actor, { kind, op }) =>
   actor.status === 'active' ||
-  (actor.status === 'suspended' && kind === 'weighings' && op === 'create');
+  (actor.status === 'suspended' && isBuyer(actor) && kind === 'weighings' && op === 'create');
 
 /** One attempt at a batch, which notes the changes that were not saved. */
 const startAttempt = (userId, delivery) => {

@@ -40,8 +40,10 @@ test('a tag has one holder in a factory, and only issuing takes it from them', a
   const elsewhere = await adminB.create('/growers', { name: 'B', centerId: centerB.id, nfcTagUid });
   const { id } = await dealer.create('/growers', { name: 'Next', centerId });
 
-  const { body } = await dealer.call('PUT', `/growers/${id}`, { nfcTagUid: '04A23B1C' });
-  assert.equal(body.message, 'This tag belongs to Holder.');
+  const refusalTo = async (caller) =>
+    (await caller.call('PUT', `/growers/${id}`, { nfcTagUid: '04A23B1C' })).body.message;
+  assert.equal(await refusalTo(admin), 'This tag belongs to Holder.');
+  assert.equal(await refusalTo(dealer), 'This tag belongs to a grower of another centre.');
 
   assert.equal(
     (await dealer.post(`/growers/${id}/issue-tag`, { nfcTagUid })).nfcTagUid,
