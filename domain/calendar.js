@@ -35,6 +35,9 @@ export const spanOfMonth = (month) => ({
   until: startOfDay(`${addMonths(month, 1)}-01`),
 });
 
+/** An instant, or `now` if it lies ahead. Both are ISO text in UTC. */
+export const notAfter = (instant, now) => (instant < now ? instant : now);
+
 export const daysBetween = (earlier, later) => (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
 
 /** The same time of day as an instant, on another day. */

@@ -1,4 +1,4 @@
-import { dayOf } from '../calendar.js';
+import { dayOf, notAfter } from '../calendar.js';
 import { derived, identifier, instant, list, text } from '../fields.js';
 
 export const MOST_EMPTIED = 500;
@@ -18,7 +18,7 @@ export default {
   shelf: (emptying) => dayOf(emptying.at),
   derive: ({ at }, { user, now }) => ({
     // An emptying dated ahead would outrank every weighing until then.
-    at: at && at < now ? at : now,
+    at: notAfter(at ?? now, now),
     factoryId: user.factoryId,
     authorId: user.id,
     authorName: user.name,

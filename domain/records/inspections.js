@@ -1,4 +1,5 @@
 import { boundaryField } from '../boundary.js';
+import { notAfter } from '../calendar.js';
 import { choice, derived, district, flag, identifier, instant, text } from '../fields.js';
 import { photoUrls } from '../photos.js';
 import { signature } from '../signature.js';
@@ -28,8 +29,8 @@ export default {
       outdated: flag(),
     }),
   },
-  derive: (inspection, { user, madeAt }) => ({
-    at: inspection.at ?? madeAt,
+  derive: (inspection, { user, now, madeAt }) => ({
+    at: notAfter(inspection.at ?? madeAt, now),
     inspectorId: user.id,
     inspectorName: user.name,
   }),

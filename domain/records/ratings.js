@@ -1,3 +1,4 @@
+import { notAfter } from '../calendar.js';
 import { divideHalfUp, fromUnits, sumOf } from '../decimal.js';
 import { count, derived, identifier, instant, note, ref, text } from '../fields.js';
 import Problem from '../Problem.js';
@@ -26,10 +27,10 @@ export default {
       serviceName: text(),
     }),
   },
-  derive: (rating, { user, madeAt, refs: { requestId: request } }) => {
+  derive: (rating, { user, now, madeAt, refs: { requestId: request } }) => {
     if (!request || !canBeRated(request)) throw new Problem('rating_too_early');
     return {
-      at: rating.at ?? madeAt,
+      at: notAfter(rating.at ?? madeAt, now),
       growerId: user.growerId,
       growerName: user.name,
       providerId: request.targetId,

@@ -1,3 +1,4 @@
+import { notAfter } from '../calendar.js';
 import { derived, identifier, instant, kilograms, ref, text } from '../fields.js';
 import Problem from '../Problem.js';
 
@@ -22,8 +23,8 @@ export default {
       answeredByName: text(),
     }),
   },
-  derive: (query, { user, madeAt, refs: { weighingId: weighing } }) => ({
-    createdAt: query.createdAt ?? madeAt,
+  derive: (query, { user, now, madeAt, refs: { weighingId: weighing } }) => ({
+    createdAt: notAfter(query.createdAt ?? madeAt, now),
     growerId: user.growerId,
     ...(weighing && {
       growerName: weighing.growerName,
