@@ -21,6 +21,14 @@ const MAX_BODY_BYTES = 2 * 1024 * 1024;
 // Slow links lose their sockets under Node's default.
 const KEEP_ALIVE_MS = 120_000;
 
+/** Many HTTP clients call every body JSON, even when a DELETE or an action has none. */
+const acceptEmptyJson = (app) => {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, {}) : parse(request, body, done),
+  );
+};
+
 /** The HTTP server over an open store. Routes find `settings` at `app.settings`. */
 export default async (store, settings = {}) => {
   const app = Fastify({
@@ -43,13 +51,17 @@ export default async (store, settings = {}) => {
     requestEncodings: ['gzip'],
     onInvalidRequestPayload: () => new Problem('bad_request'),
   });
+  acceptEmptyJson(app);
   addGuards(app);
   await addRateLimit(app);
   await addOpenApi(app);
 
   app.get(
     '/health',
-    { config: { access: 'public', summary: 'Whether the database answers' } },
+    {
+      exposeHeadRoute: true,
+      config: { access: 'public', summary: 'Whether the database answers' },
+    },
     async () => {
       await readHead(store.db);
       return { status: 'ok' };

@@ -10,6 +10,15 @@ const isTooDeep = (value, room = MAX_NESTING) =>
   value !== null &&
   (room === 0 || Object.values(value).some((inner) => isTooDeep(inner, room - 1)));
 
+const readQuery = (fields, query) => {
+  const typed = Object.entries(fields).map(([name, { storage }]) => {
+    const text = query[name];
+    const isNumber = ['units', 'real'].includes(storage) && typeof text === 'string' && text.trim();
+    return [name, isNumber ? Number(text) : text];
+  });
+  return parseFields(fields, Object.fromEntries(typed));
+};
+
 const identify = async (request) => {
   const { store } = request.server;
   const claims = await request.jwtVerify().catch(() => null);
@@ -21,7 +30,8 @@ const identify = async (request) => {
 
 /**
  * Every route states `config.access`: 'public', 'account' (signed in, whatever the status), or the
- * roles whose active accounts may call it. `config.input` declares the fields of its body.
+ * roles whose active accounts may call it. `config.input` declares the fields of its body,
+ * or `config.query` those of its query string. Their clean values are at `request.input`.
  */
 export default (app) => {
   app.decorateRequest('actor', null);
@@ -46,7 +56,8 @@ export default (app) => {
     if (typeof request.body !== 'object' || Array.isArray(request.body))
       throw new Problem('bad_request');
     if (isTooDeep(request.body)) throw new Problem('too_big');
-    const { input } = request.routeOptions.config;
+    const { input, query } = request.routeOptions.config;
     if (input) request.input = parseFields(input, request.body);
+    if (query) request.input = readQuery(query, request.query);
   });
 };

@@ -1,10 +1,14 @@
 import swagger from '@fastify/swagger';
 import * as z from 'zod';
-import { CLIENT_ID } from '../../domain/fields.js';
+import { clientId } from '../../domain/fields.js';
 import version from '../version.js';
 
 const TEXT = { type: 'string' };
-const object = (properties, required) => ({ type: 'object', properties, required });
+const object = (properties, required = []) => ({
+  type: 'object',
+  properties,
+  ...(required.length > 0 && { required }),
+});
 const ERROR = object({ code: TEXT, message: TEXT, field: TEXT }, ['code', 'message']);
 
 const schemaOf = ({ schema, optional }) => {
@@ -13,7 +17,12 @@ const schemaOf = ({ schema, optional }) => {
     io: 'input',
     unrepresentable: 'any',
   });
-  return optional ? { ...described, nullable: true } : described;
+  if (!optional) return described;
+  return {
+    ...described,
+    nullable: true,
+    ...(described.enum && { enum: [...described.enum, null] }),
+  };
 };
 
 const propertiesOf = (entries) =>
@@ -28,7 +37,7 @@ const bodySchema = (fields, op) => {
   const required = inputs.filter(
     ([, type]) => op !== 'update' && !type.optional && type.initial === undefined,
   );
-  const id = op === 'create' && { id: { ...TEXT, pattern: CLIENT_ID.source } };
+  const id = op === 'create' && { id: schemaOf(clientId()) };
   return object(
     { ...id, ...propertiesOf(inputs) },
     required.map(([name]) => name),
@@ -43,18 +52,31 @@ const pageSchema = (kind) =>
     more: { type: 'boolean' },
   });
 
-const describeRoute = ({ url, route }) => {
-  const { access, summary, input, takes = input, op, returns, lists } = route.config;
-  const answer = (lists && pageSchema(lists)) || (returns && recordSchema(returns)) || object({});
+const FILE = { type: 'string', format: 'binary' };
+
+const requestOf = ({ input, takes = input, op, query, lists, takesFile }) => ({
+  ...(takes && { body: bodySchema(takes, op) }),
+  ...(takesFile && { consumes: ['multipart/form-data'], body: object({ file: FILE }, ['file']) }),
+  ...(query && { querystring: bodySchema(query) }),
+  ...(lists && { querystring: object({ since: TEXT }) }),
+});
+
+const answerOf = ({ lists, returns, fileType }) => {
+  if (fileType) return { content: { [fileType]: { schema: FILE } } };
+  if (lists) return pageSchema(lists);
+  return returns ? recordSchema(returns) : object({});
+};
+
+const describeRoute = ({ url, route: { config } }) => {
+  const { access, summary } = config;
   const schema = {
     summary,
     hide: !summary || access.length === 0,
     description: `Open to: ${[access].flat().join(', ')}`,
     tags: [url.split('/')[1]],
     security: access === 'public' ? [] : [{ bearer: [] }],
-    body: takes && bodySchema(takes, op),
-    querystring: lists && object({ since: TEXT }),
-    response: { '2xx': answer, default: ERROR },
+    ...requestOf(config),
+    response: { '2xx': answerOf(config), default: ERROR },
   };
   return { url, schema };
 };

@@ -15,7 +15,7 @@ export default async (app) => {
     },
   });
   await app.register(staticFiles, { root: BUILD, serve: false });
-  app.get('/*', { config: { access: 'public' } }, (request, reply) => {
+  app.get('/*', { exposeHeadRoute: true, config: { access: 'public' } }, (request, reply) => {
     const file = request.params['*'] || 'index.html';
     // The build puts a hash in the name of each asset.
     const caching = file.startsWith('assets/') ? { maxAge: A_YEAR_S * 1000, immutable: true } : {};

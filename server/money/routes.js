@@ -1,5 +1,4 @@
 import { count, instant, month, signedTotal } from '../../domain/fields.js';
-import { parseFields } from '../../domain/parseFields.js';
 import Problem from '../../domain/Problem.js';
 import { paidRunFields } from '../../domain/records/payoutRuns.js';
 import { OFFICE_ROLES } from '../../domain/roles.js';
@@ -23,21 +22,25 @@ const requireRight = (actor, right) => {
 };
 
 const addExports = (app) => {
-  const addExport = (url, summary, fields, makeFile) =>
-    app.get(url, { config: { access: OFFICE_ROLES, summary } }, async (request, reply) => {
-      const query = parseFields(fields, { ...request.query, run: Number(request.query.run) });
-      const file = await makeFile(app.store, request.actor, query, languageOf(request));
-      const name = [url.split('/')[1], ...Object.values(query)].join('-');
-      reply.type(XLSX_TYPE).header('content-disposition', `attachment; filename="${name}.xlsx"`);
-      return file;
-    });
-  addExport('/ledger/export', 'The ledger of `?month=` as xlsx', OF_MONTH, ledgerFile);
-  addExport('/payouts/export', 'The payouts of `?month=&run=` as xlsx', OF_RUN, runFile);
+  const addExport = (url, summary, query, makeFile) =>
+    app.get(
+      url,
+      { config: { access: OFFICE_ROLES, query, fileType: XLSX_TYPE, summary } },
+      async (request, reply) => {
+        const { actor, input } = request;
+        const file = await makeFile(app.store, actor, input, languageOf(request));
+        const name = [url.split('/')[1], ...Object.values(input)].join('-');
+        reply.type(XLSX_TYPE).header('content-disposition', `attachment; filename="${name}.xlsx"`);
+        return file;
+      },
+    );
+  addExport('/ledger/export', 'A month’s ledger as xlsx', OF_MONTH, ledgerFile);
+  addExport('/payouts/export', 'The payouts of one run as xlsx', OF_RUN, runFile);
 };
 
 export default async (app) => {
   const { store } = app;
-  const route = (summary, input) => ({ config: { access: ['factory'], summary, input } });
+  const route = (summary, takes) => ({ config: { access: ['factory'], summary, ...takes } });
 
   /** Runs `work` as the account stands inside the transaction, if it has a right. */
   const writeWith = (right, work) => (request) =>
@@ -51,14 +54,15 @@ export default async (app) => {
     });
 
   addExports(app);
-  app.get('/payouts/preview', route('What the next run of `?month=` would hold'), (request) =>
-    preview(store.read(), request.actor, parseFields(OF_MONTH, request.query).month),
+  app.get(
+    '/payouts/preview',
+    route('What a month’s next run would hold', { query: OF_MONTH }),
+    ({ actor, input }) => preview(store.read(), actor, input.month),
   );
   app.post(
     '/payouts',
     route('Generate a month’s next run of payouts', {
-      ...OF_MONTH,
-      expectedLkr: signedTotal({ optional: true }),
+      input: { ...OF_MONTH, expectedLkr: signedTotal({ optional: true }) },
     }),
     writeWith('canPay', generatePayouts),
   );
@@ -66,7 +70,7 @@ export default async (app) => {
   await acceptUploads(app);
   app.post(
     '/payouts/recover-file',
-    route('After a restore, put back a paid run from its exported multipart `file`'),
+    route('After a restore, put back a paid run from its exported file', { takesFile: true }),
     async (request) => {
       requireRight(request.actor, 'isAdmin');
       const run = await unsealRun(store.secret, await uploadedBytes(request));
@@ -75,12 +79,14 @@ export default async (app) => {
   );
   app.post(
     '/payouts/recover',
-    route('After a restore, put back a paid run by its total', paidRunFields),
+    route('After a restore, put back a paid run by its total', { input: paidRunFields }),
     writeWith('isAdmin', recoverFromTotal),
   );
   app.post(
     '/payouts/confirm',
-    route('After a restore, confirm that every paid run is recorded', { restoredAt: instant() }),
+    route('After a restore, confirm that every paid run is recorded', {
+      input: { restoredAt: instant() },
+    }),
     writeWith('isAdmin', confirmRuns),
   );
 };

@@ -1,4 +1,4 @@
-import { ANY_ID, CLIENT_ID } from '../../domain/fields.js';
+import { ANY_ID, clientId } from '../../domain/fields.js';
 import { MAX_PHOTO_BYTES, photoUrlOf } from '../../domain/photos.js';
 import Problem from '../../domain/Problem.js';
 import { ROLES } from '../../domain/roles.js';
@@ -19,22 +19,25 @@ export default async (app) => {
 
   const upload = {
     access: ['grower', 'inspector'],
-    summary: 'Upload a photo as a multipart file, under ?id= if given. Answers { id, url }',
+    query: { id: clientId({ optional: true }) },
+    takesFile: true,
+    summary: 'Upload a photo, under an id of your own if given. Answers { id, url }',
   };
   app.post('/photos', { config: upload }, async (request, reply) => {
-    const { actor, query } = request;
-    if (query.id !== undefined && !CLIENT_ID.test(query.id)) {
-      throw new Problem('id_invalid', { field: 'id' });
-    }
+    const { actor, input } = request;
     const bytes = await uploadedBytes(request);
     const photo = { uploaderId: actor.id, type: imageTypeOf(bytes), digest: digest(bytes), bytes };
     // With no id given, the same picture from the same account still makes one photo.
-    const id = query.id ?? serverId('p', digest(actor.id + photo.digest));
+    const id = input.id ?? serverId('p', digest(actor.id + photo.digest));
     const isNew = await app.store.write((tx) => keepPhoto(tx, { id, ...photo }));
     return reply.code(isNew ? 201 : 200).send({ id, url: photoUrlOf(id) });
   });
 
-  const read = { access: ROLES, summary: 'A photo, for its uploader and those who see its record' };
+  const read = {
+    access: ROLES,
+    fileType: 'image/*',
+    summary: 'A photo, for its uploader and those who see its record',
+  };
   app.get('/photos/:id', { config: read }, async ({ actor, params: { id } }, reply) => {
     const photo = ANY_ID.test(id) && (await findReadable(app.store.read(), actor, id));
     if (!photo) throw new Problem('not_found');

@@ -19,7 +19,7 @@ const checked = (id, pattern, problem) => {
 export const targetId = (request) => checked(request.params.id, ANY_ID, 'not_found');
 
 const newId = ({ body }) =>
-  body.id === undefined ? serverId('r') : checked(body.id, CLIENT_ID, 'id_invalid');
+  (body.id ?? null) === null ? serverId('r') : checked(body.id, CLIENT_ID, 'id_invalid');
 
 const addReadRoutes = (app, resource) => {
   const { store } = app;

@@ -1,7 +1,6 @@
 import { LruMap } from 'toad-cache';
 import { MINUTE_MS, today } from '../../domain/calendar.js';
 import { latitude, longitude } from '../../domain/fields.js';
-import { parseFields } from '../../domain/parseFields.js';
 import Problem from '../../domain/Problem.js';
 import { ROLES } from '../../domain/roles.js';
 import { cellOf } from '../../domain/weather.js';
@@ -12,8 +11,6 @@ import sampleForecast from './sampleForecast.js';
 const LIMITS = { cells: 2500, freshMs: 60 * MINUTE_MS, timeoutMs: 8000 };
 
 const POSITION = { lat: latitude(), lng: longitude() };
-
-const numberIn = (text) => (typeof text === 'string' && text.trim() ? Number(text) : text);
 
 const routes = async (app) => {
   const { weatherUrl: url, weatherLimits, demo } = app.settings;
@@ -33,9 +30,9 @@ const routes = async (app) => {
     }
   };
 
-  const config = { access: ROLES, summary: 'Seven days of rain, heat and wind at ?lat=&lng=' };
-  app.get('/weather', { config }, async ({ query: { lat, lng } }) => {
-    const cell = cellOf(parseFields(POSITION, { lat: numberIn(lat), lng: numberIn(lng) }));
+  const config = { access: ROLES, query: POSITION, summary: 'Seven days of rain, heat and wind' };
+  app.get('/weather', { config }, async ({ input }) => {
+    const cell = cellOf(input);
     if (!url && demo) return sampleForecast();
     if (!url) throw new Problem('weather_not_set_up');
     const key = [today(), cell.lat, cell.lng].join();

@@ -1,7 +1,6 @@
 import { applyChange } from '../../../domain/changes.js';
 import describeProblem from '../../../domain/describeProblem.js';
 import { choice, identifier } from '../../../domain/fields.js';
-import { parseFields } from '../../../domain/parseFields.js';
 import Problem from '../../../domain/Problem.js';
 import growers from '../../../domain/records/growers.js';
 import { OFFICE_ROLES, worksAt } from '../../../domain/roles.js';
@@ -67,14 +66,14 @@ const refusalOf = ({ problemRows, problems }, language) => {
 export default async (app) => {
   await acceptUploads(app);
   const { store } = app;
-  const summary = 'Import the multipart `file` (CSV or xlsx) into ?centerId, or with &preview=true';
+  const summary = 'Import growers from a CSV or xlsx file into a centre, or only preview that';
 
   app.post(
     '/growers/import',
-    { config: { access: OFFICE_ROLES, summary } },
+    { config: { access: OFFICE_ROLES, query: QUERY, takesFile: true, summary } },
     async (request, reply) => {
       const { actor } = request;
-      const { centerId, preview } = parseFields(QUERY, request.query);
+      const { centerId, preview } = request.input;
       await findCenter(store.read(), actor, centerId);
       const rows = (await readList(await uploadedBytes(request))).map(withKeys);
 
