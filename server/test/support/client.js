@@ -14,7 +14,7 @@ export default (url, session = {}) => {
         ...headers,
       },
     });
-    const answersJson = response.headers.get('content-type')?.includes('json');
+    const answersJson = method !== 'HEAD' && response.headers.get('content-type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,
