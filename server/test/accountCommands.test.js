@@ -11,7 +11,7 @@ const tokenIn = (output) => /\/#setup=(\S+)/.exec(output)?.[1];
 
 test('an empty server prints a link that makes one factory, and add-factory prints more', async (t) => {
   const data = await scratchData(t);
-  const start = async () => tokenIn((await (await serveInProcess(t, data)).stop()).output);
+  const start = async () => tokenIn((await (await serveInProcess(t, data)).stop('SIGTERM')).output);
   const [token, spare] = [await start(), await start()];
   const anonymous = client((await serveInProcess(t, data)).url);
   const setUp = (phone, secret) =>
