@@ -14,7 +14,10 @@ import requests from './requests/index.js';
 import routes from './routes/index.js';
 import weather from './weather/index.js';
 
-/** Each subject gives its `resources`, and any `routes` of its own and `sample` records for the demo. */
+/**
+ * Each subject gives its `resources`, and any `routes` of its own and `sample` records for the demo.
+ * List a subject after those that its records point to: new rows are written in this order.
+ */
 export const subjects = [
   accounts,
   centers,

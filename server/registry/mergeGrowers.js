@@ -12,7 +12,7 @@ export default async (tx, account, buyers) => {
   const own = account.grower;
   for (const { id } of await unansweredOf(tx, own.id)) await tx.remove('joinRequests', id);
   await tx.update('growers', own.id, { deleted: true, mergedInto: buyers.id, userId: null });
-  await repointGrower(tx, { from: own.id, to: buyers.id });
+  await repointGrower(tx, own, buyers.id);
 
   const leavesCenter = own.centerId && own.centerId !== buyers.centerId;
   return tx.update('growers', buyers.id, {

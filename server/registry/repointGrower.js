@@ -1,3 +1,5 @@
+import channel from '../store/channel.js';
+
 const GROWER_FIELD = /growerIds?$/i;
 
 const namesGrower = (name, type) =>
@@ -19,9 +21,16 @@ const repointed = (value, isGrowerField, ids) => {
 
 /**
  * Makes every record that names one grower name another. A field names a grower if it refers to
- * `growers` or is called `growerId` or `growerIds`, inside a JSON field too.
+ * `growers` or is called `growerId` or `growerIds`, inside a JSON field too. Only what the grower
+ * or their centres can see is searched, so the work does not grow with the country's weighings.
  */
-export default async (tx, ids) => {
+export default async (tx, former, successorId) => {
+  const ids = { from: former.id, to: successorId };
+  const channels = [
+    channel.grower(former.id),
+    channel.user(former.userId),
+    ...[former.centerId, ...Object.keys(former.departures)].map(channel.center),
+  ].filter(Boolean);
   for (const { name: kind, columns } of Object.values(tx.resources)) {
     const candidates = Object.entries(columns).filter(
       ([name, type]) => type.storage === 'json' || namesGrower(name, type),
@@ -32,7 +41,13 @@ export default async (tx, ids) => {
           storage === 'json' ? eb(name, 'like', `%"${ids.from}"%`) : eb(name, '=', ids.from),
         ),
       );
-    for (const record of await tx.find(kind, {}, (query) => query.where(mentions))) {
+    const nearby = tx.db
+      .selectFrom('feed')
+      .select('recordId')
+      .where('channel', 'in', channels)
+      .where('kind', '=', kind);
+    const naming = (query) => query.where('id', 'in', nearby).where(mentions);
+    for (const record of await tx.find(kind, {}, naming)) {
       const fields = candidates.map(([name, type]) => [
         name,
         repointed(record[name], namesGrower(name, type), ids),

@@ -76,7 +76,8 @@ export default class Transaction extends Reader {
     return this.db;
   }
 
-  async write({ resource, id, stored }) {
+  /** Numbers a staged record, and adds its row if it is new, and its rows of the feed. */
+  publish({ resource, id, stored }) {
     const { name: kind, toRow, channelsOf } = resource;
     this.seq += 1;
     const { seq } = this;
@@ -88,15 +89,17 @@ export default class Transaction extends Reader {
     for (const channel of new Set([...formerChannels, ...channelsOf(record)])) {
       this.append('feed', { channel, seq, kind, recordId: id });
     }
-    if (!stored) {
-      this.append(kind, toRow(record));
-      return;
-    }
+    if (!stored) this.append(kind, toRow(record));
+  }
+
+  async rewrite({ resource, id, stored }) {
+    const { name: kind, toRow, channelsOf } = resource;
     await this.db
       .updateTable(kind)
-      .set(toRow(changedFields(stored, record)))
+      .set(toRow(changedFields(stored, this.knownOf(kind).get(id))))
       .where('id', '=', id)
       .execute();
+    const formerChannels = channelsOf(stored);
     if (formerChannels.length > 0) {
       await this.db
         .deleteFrom('feed')
@@ -106,12 +109,20 @@ export default class Transaction extends Reader {
     }
   }
 
+  /**
+   * A row is written after the rows that it points to: new ones in the order of the kinds, then
+   * edits. While any foreign key is unmet, SQLite searches whole tables for each row that is added.
+   */
   async flush() {
-    for (const entry of this.unwritten.values()) await this.write(entry);
+    const entries = [...this.unwritten.values()];
     this.unwritten.clear();
-    for (const [table, rows] of this.newRows) {
-      for (const chunk of chunks(rows, ROWS_AT_ONCE)) await this.insertRows(this.db, table, chunk);
+    entries.forEach((entry) => this.publish(entry));
+    for (const table of new Set([...Object.keys(this.resources), ...this.newRows.keys()])) {
+      for (const chunk of chunks(this.newRows.get(table) ?? [], ROWS_AT_ONCE)) {
+        await this.insertRows(this.db, table, chunk);
+      }
     }
     this.newRows.clear();
+    for (const entry of entries.filter(({ stored }) => stored)) await this.rewrite(entry);
   }
 }

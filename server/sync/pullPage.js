@@ -19,13 +19,15 @@ const planWalks = (actor, { head, read, leaving }) => {
   return [...left, ...joined];
 };
 
-const unread = (db, { channel, after }, head, kind) =>
-  db
-    .selectFrom('feed')
-    .where('channel', '=', channel)
-    .$if(Boolean(kind), (query) => query.where('kind', '=', kind))
-    .where('seq', '>', after)
-    .where('seq', '<=', head.seq);
+const unread = (db, { channel, after }, head, kind) => {
+  const rows = db.selectFrom('feed').where('channel', '=', channel);
+  if (!kind) return rows.where('seq', '>', after).where('seq', '<=', head.seq);
+  // As a range of the index by kind. Given `kind = ?`, SQLite reads the whole channel instead.
+  return rows
+    .where((eb) => eb(eb.refTuple('kind', 'seq'), '>', eb.tuple(kind, after)))
+    .where((eb) => eb(eb.refTuple('kind', 'seq'), '<=', eb.tuple(kind, head.seq)))
+    .orderBy('kind');
+};
 
 /** Roughly how many records a cursor has still to read. */
 export const countUnread = async (db, actor, cursor) => {

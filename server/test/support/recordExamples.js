@@ -119,7 +119,12 @@ const records = {
   },
   '/weighings': {
     by: 'collector',
-    create: (world) => ({ growerId: growerIdOf(world), stage: 'farm_gate', ...MEASURE }),
+    create: async (world) => ({
+      growerId: growerIdOf(world),
+      stage: 'farm_gate',
+      ...MEASURE,
+      bagIds: [(await add(world, '/bags')).id],
+    }),
     void: { fields: () => ({ reason: 'Misread', replacement: { id: randomUUID(), ...MEASURE } }) },
     accept: { by: 'factory', on: doubtedWeighing },
   },
