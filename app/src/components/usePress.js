@@ -5,7 +5,7 @@ import { SheetFailureContext } from './sheetContexts';
 import toast from './toast';
 
 /** Runs `onPress` once at a time: presses are ignored while its promise runs. A failure is shown. */
-export default (onPress) => {
+export default (onPress, { showsBusy = true } = {}) => {
   const t = useT();
   const showInSheet = useContext(SheetFailureContext);
   const running = useRef(false);
@@ -17,7 +17,7 @@ export default (onPress) => {
     try {
       const result = onPress();
       if (result?.then) {
-        setBusy(true);
+        setBusy(showsBusy);
         await result;
       }
     } catch (error) {

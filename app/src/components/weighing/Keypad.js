@@ -36,7 +36,13 @@ const Keypad = ({ onKey, onSave }) => {
       style={[styles.key, style]}
       testID={`key-${key}`}
     >
-      {key === ERASE ? <Icon name='backspace-outline' /> : <Text variant='figure'>{key}</Text>}
+      {key === ERASE ? (
+        <Icon name='backspace-outline' />
+      ) : (
+        <Text variant='fixed' style={styles.digit}>
+          {key}
+        </Text>
+      )}
     </Touchable>
   );
   return (
@@ -52,7 +58,7 @@ const Keypad = ({ onKey, onSave }) => {
         {keyFor('+', styles.add)}
         <Touchable onPress={onSave} style={[styles.key, styles.save]} testID='save-weighing'>
           <Icon name='check' color='ground' size={32} />
-          <Text variant='strong' color='ground' align='center' style={styles.saveLabel}>
+          <Text variant='fixed' color='ground' align='center' style={styles.saveLabel}>
             {t('common.save')}
           </Text>
         </Touchable>
@@ -76,7 +82,9 @@ const styles = StyleSheet.create({
   },
   add: { backgroundColor: colors.band },
   save: { backgroundColor: colors.action },
-  saveLabel: { maxWidth: '100%' },
+  // Keys keep their size under large text, which would otherwise leave no room for the form.
+  digit: { fontSize: 26, lineHeight: 39, fontWeight: 'bold' },
+  saveLabel: { maxWidth: '100%', fontSize: 16, lineHeight: 24, fontWeight: 'bold' },
 });
 
 export default memo(Keypad);

@@ -1,4 +1,5 @@
 import { sumOf } from '@tea-grower/domain/decimal';
+import { scriptOf } from '@tea-grower/domain/soundKey';
 import { GRADES } from '@tea-grower/domain/weight';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
@@ -29,7 +30,7 @@ const NetLine = ({ steps }) => {
   const grossKg = steps && t.number(sumOf([steps.leafKg, steps.tareKg]));
   return (
     <View style={styles.net}>
-      <Text variant='small' color='muted' style={styles.shrink}>
+      <Text variant='fixed' color='muted' style={styles.shrink}>
         {steps && `${grossKg} − ${t.number(steps.tareKg)} − ${t.number(steps.deductionKg)}`}
       </Text>
       <View style={styles.netValue}>
@@ -67,7 +68,7 @@ const MeasureScreen = ({
       leading={
         <>
           <Text
-            variant={t.language === 'en' ? 'figure' : 'title'}
+            variant={scriptOf(title) === 'en' ? 'figure' : 'title'}
             role='heading'
             aria-level={1}
             numberOfLines={2}

@@ -43,14 +43,15 @@ export default ({ typed, onChange, onSave }) => {
     change(name, afterKey(isFresh.current ? '' : typed[name], key));
   };
 
-  const [save] = usePress(() => {
+  const submit = () => {
     if (measure) return onSave(measure);
     setHasTried(true);
     buzzWarning();
     const wrong = Object.keys(problems).find((name) => inputs.current[name]);
     if (wrong) moveTo(wrong);
     return undefined;
-  });
+  };
+  const [save] = usePress(submit, { showsBusy: false });
 
   // Stable handlers spare the keypad a render at each key.
   const latest = useRef(null);

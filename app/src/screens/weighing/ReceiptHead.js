@@ -35,8 +35,8 @@ const ReceiptHead = ({ name, weighing }) => {
 };
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: theme.space.md },
-  words: { flex: 1 },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: theme.space.md },
+  words: { flexGrow: 1, flexBasis: theme.withText(180), maxWidth: '100%' },
 });
 
 export default ReceiptHead;

@@ -9,6 +9,7 @@ import useScanner from '../../components/scanning/useScanner';
 import MeasureScreen from '../../components/weighing/MeasureScreen';
 import { useT } from '../../i18n';
 import LinkedBags from './LinkedBags';
+import { nameOf } from './wordReceipt';
 
 /** A weighing's form, filled in, to put right. `onSave` gets the measure, and the grower if changed. */
 const RetypeWeighing = ({ weighing, subtitle, notice, asksGrower = false, onSave, children }) => {
@@ -34,7 +35,7 @@ const RetypeWeighing = ({ weighing, subtitle, notice, asksGrower = false, onSave
 
   return (
     <MeasureScreen
-      title={weighing.check ? t('weighing.receipt.check') : (grower?.name ?? weighing.growerName)}
+      title={grower?.name ?? nameOf(weighing, t)}
       subtitle={subtitle}
       graded={!weighing.check}
       actions={

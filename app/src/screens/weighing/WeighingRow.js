@@ -1,15 +1,16 @@
 import Badge from '../../components/Badge';
 import Row from '../../components/Row';
 import { useT } from '../../i18n';
+import { nameOf } from './wordReceipt';
 
 /** A weighing in a list. `dated` adds its day and who weighed it, for a list of many days. */
 const WeighingRow = ({ weighing, dated, ...props }) => {
   const t = useT();
-  const { check, growerName, leafBookNo, weigherName, at, netKg, voided, review, sync } = weighing;
+  const { leafBookNo, weigherName, at, netKg, voided, review, sync } = weighing;
   const book = leafBookNo && t('scanning.book', { number: leafBookNo });
   return (
     <Row
-      title={check ? t('weighing.receipt.check') : growerName}
+      title={nameOf(weighing, t)}
       subtitle={dated ? `${t.day(at)} · ${weigherName}` : book}
       figure={t.kg(netKg)}
       caption={t.time(at)}

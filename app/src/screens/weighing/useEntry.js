@@ -1,5 +1,5 @@
 import { changedFields } from '@tea-grower/domain/sameValue';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDraft } from '../../redux/hooks';
 
 export const DRAFT = 'weighing';
@@ -21,7 +21,8 @@ export default (askedGrower) => {
   const { draft, loading, keep } = useDraft(DRAFT);
   const [own, setOwn] = useState();
   const isUntouched = own === undefined;
-  const entry = isUntouched ? (draft ?? (askedGrower && entryFor(askedGrower))) : own;
+  const asked = useMemo(() => askedGrower && entryFor(askedGrower), [askedGrower]);
+  const entry = isUntouched ? (draft ?? asked) : own;
 
   const set = (next) => {
     setOwn(next);

@@ -9,11 +9,11 @@ import {
   recentPeriods,
   rememberedMeasure,
 } from '@tea-grower/domain/weighingHabits';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { startTransition, useCallback, useMemo, useRef, useState } from 'react';
 import useGrowerIndex from '../../components/scanning/useGrowerIndex';
 import useScanner from '../../components/scanning/useScanner';
 import { useT } from '../../i18n';
-import { useAccount, useChanges, useRecords } from '../../redux/hooks';
+import { useAccount, useChanges, useRecord, useRecords } from '../../redux/hooks';
 import { buzz } from '../../services/buzz';
 import { latestPosition, watchLocation } from '../../services/location';
 import useBags from '../bags/useBags';
@@ -27,12 +27,17 @@ export default (askedGrowerId) => {
   const account = useAccount();
   const changes = useChanges();
   const askedGrower = useGrowerIndex().byId(askedGrowerId);
-  const { entry, loading, isResumed, begin, edit, cancel, finish } = useEntry(askedGrower);
+  const { entry: open, loading, isResumed, begin, edit, cancel, finish } = useEntry(askedGrower);
   const { records: history } = useRecords('weighings', recentPeriods(useToday()));
   const bags = useBags().byId;
   const [saved, setSaved] = useState(null);
   const isSaving = useRef(false);
   useFocusEffect(useCallback(() => watchLocation(), []));
+
+  // The receipt takes the form's place in the very render that learns the weighing is on disk.
+  const id = useMemo(() => open?.grower && changes.newId(), [open?.grower, changes]);
+  const justSaved = useRecord('weighings', id);
+  const entry = justSaved ? null : open;
 
   const grower = entry?.grower;
   const { deliveries, remembered } = useMemo(() => {
@@ -58,21 +63,27 @@ export default (askedGrowerId) => {
   const save = async (measure) => {
     const weighing = {
       ...measure,
+      id,
       growerId: grower.id,
       centerId: grower.centerId,
       stage: stageOf(account),
       at: new Date().toISOString(),
       ...latestPosition(),
     };
-    const filled = measure.bagIds.filter((id) => bags.get(id)?.status === 'filled');
+    const filled = measure.bagIds.filter((bagId) => bags.get(bagId)?.status === 'filled');
     const doubts = doubtsAbout(weighing, deliveries, filled.length);
     if (doubts.length > 0 && !(await confirmDoubts(doubts, { ...grower, ...measure }, t))) return;
+    scanner.clearProblem();
+    // The write clears the draft, so a form that was read from it first takes a copy.
+    if (isResumed) change(typed);
     isSaving.current = true;
     try {
-      setSaved(await changes.create('weighings', weighing, { draft: DRAFT }));
-      finish();
-      scanner.clearProblem();
+      const record = await changes.create('weighings', weighing, { draft: DRAFT });
       buzz();
+      startTransition(() => {
+        setSaved(record);
+        finish();
+      });
     } finally {
       isSaving.current = false;
     }
@@ -84,7 +95,7 @@ export default (askedGrowerId) => {
     entry,
     isResumed,
     typed,
-    saved,
+    saved: justSaved ?? saved,
     change,
     save,
     cancel: () => {
