@@ -29,6 +29,7 @@ test('acceptance check 5: a weighing made offline is queued, syncs once, and is 
   assert.equal(await collector.page.getByTestId('net-kg').textContent(), '47.5');
   await scale.saveAnyway();
   await collector.text('weighing.receipt.waiting').waitFor();
+  await collector.text('weighing.receipt.number').waitFor();
   const receipt = await scale.receipt.textContent();
 
   await collector.page.goto('/');

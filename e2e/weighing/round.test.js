@@ -89,14 +89,20 @@ test('a factory desktop weighs by keyboard and USB scanner alone', async (t) => 
 test('a USB scanner is heard with Caps Lock on, under a Sinhala layout, and with no Enter', async (t) => {
   const { anoma, bala, atGate } = await gateWorld(t);
   const gate = await atGate('factory', { hasTouch: false });
-  const inverted = [...anoma.code].map((key) => (/[A-Z]/.test(key) ? key.toLowerCase() : key.toUpperCase()));
+  const inverted = [...anoma.code].map((key) =>
+    /[A-Z]/.test(key) ? key.toLowerCase() : key.toUpperCase(),
+  );
   await gate.scan(inverted.join(''));
   await gate.named(anoma.name);
 
   await gate.page.evaluate((code) => {
     for (const key of code) {
-      const pressed = /[a-z]/i.test(key) ? { key: 'ක', code: `Key${key.toUpperCase()}`, shiftKey: key < 'a' } : { key };
-      document.activeElement.dispatchEvent(new KeyboardEvent('keydown', { ...pressed, bubbles: true }));
+      const pressed = /[a-z]/i.test(key)
+        ? { key: 'ක', code: `Key${key.toUpperCase()}`, shiftKey: key < 'a' }
+        : { key };
+      document.activeElement.dispatchEvent(
+        new KeyboardEvent('keydown', { ...pressed, bubbles: true }),
+      );
     }
   }, bala.code);
   await gate.named(bala.name);

@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { growerTagCode } from '../../domain/codes.js';
 import atScale from '../support/atScale.js';

@@ -5,6 +5,9 @@ const START_LENGTH = 'TG1-'.length;
 const SILENCE_MS = 500;
 const MARKS = { Minus: ['-', '_'], Period: ['.', '.'] };
 
+// As with NFC, a sheet takes over from the screen behind it.
+const listeners = [];
+
 /** What a key means on a US keyboard, which a scanner assumes whatever layout the computer has. */
 const characterOf = ({ code, key, shiftKey }) => {
   if (/^[ -~]$/.test(key)) return key;
@@ -47,6 +50,7 @@ export default (onText) => {
   };
 
   const onKeyDown = (event) => {
+    if (listeners.at(-1) !== onKeyDown) return;
     const character = characterOf(event);
     const isEnd = event.key === 'Enter' || event.key === 'Tab';
     if (code !== null) code += character ?? '';
@@ -59,8 +63,10 @@ export default (onText) => {
     else timer = setTimeout(finish, SILENCE_MS);
   };
 
+  listeners.push(onKeyDown);
   window.addEventListener('keydown', onKeyDown, true);
   return () => {
+    listeners.splice(listeners.indexOf(onKeyDown), 1);
     clearTimeout(timer);
     window.removeEventListener('keydown', onKeyDown, true);
   };

@@ -18,9 +18,9 @@ const WAITING = { step: 'waiting' };
 
 /** What writing `text` to this tag would undo, as a sentence; nothing if the tag is free. */
 const objectionTo = (tag, text, growerIndex, t) => {
-  const { grower, bagId, staleTag } = identifyScan(tag, growerIndex);
+  const { grower, bagId } = identifyScan(tag, growerIndex);
   const ownerId = grower?.id ?? bagId;
-  if (ownerId === readCode(text).id || staleTag) return null;
+  if (ownerId === readCode(text).id) return null;
   if (grower) return t('scanning.write.heldByGrower', { name: grower.name });
   if (bagId) return t('scanning.write.heldByBag');
   return tag.text === null ? null : t('scanning.write.inUse');
