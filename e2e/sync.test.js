@@ -16,14 +16,34 @@ const startGate = async (t, options) => {
   return { ...world, growers: [anoma, bala], newWeights };
 };
 
-const typeWeighing = async (phone, grower, grossKg) => {
-  const scale = atScale(phone);
-  await scale.open();
-  await scale.scan(grower.code);
-  await scale.named(grower.name);
-  await scale.keys(`${grossKg}`);
-  await scale.fill({ bagCount: 1, tarePerBagKg: 1 });
-  return scale;
+/** Types a weighing in each tab. They go step by step, since a tab shows any draft that is begun. */
+const typeWeighings = async (...weighings) => {
+  const scales = weighings.map(([tab]) => atScale(tab));
+  for (const scale of scales) await scale.open();
+  for (const [index, [, grower]] of weighings.entries()) {
+    await scales[index].scan(grower.code);
+    await scales[index].named(grower.name);
+  }
+  for (const [index, [, , grossKg]] of weighings.entries()) await scales[index].keys(`${grossKg}`);
+  return scales;
+};
+
+/** Runs in the page, and writes until Chromium refuses even a few bytes. */
+const useUpStorage = async () => {
+  const opening = indexedDB.open('ballast');
+  opening.onupgradeneeded = () =>
+    opening.result.createObjectStore('ballast', { autoIncrement: true });
+  await new Promise((resolve) => {
+    opening.onsuccess = resolve;
+  });
+  const fits = (length) =>
+    new Promise((resolve) => {
+      const transaction = opening.result.transaction('ballast', 'readwrite');
+      transaction.objectStore('ballast').add(crypto.getRandomValues(new Uint8Array(length)));
+      transaction.oncomplete = () => resolve(true);
+      transaction.onabort = () => resolve(false);
+    });
+  for (let length = 65_536; length >= 1;) if (!(await fits(length))) length /= 16;
 };
 
 const cloud = (phone, state, number) => phone.button(`sync.state.${state}`, { number });
@@ -38,10 +58,7 @@ for (const host of ['127.0.0.1', PLAIN_HOST]) {
     const watcher = await first.openTab();
     await first.context.route('**/sync', (route) => route.abort());
 
-    const scales = [
-      await typeWeighing(first, growers[0], 21),
-      await typeWeighing(second, growers[1], 22),
-    ];
+    const scales = await typeWeighings([first, growers[0], 21], [second, growers[1], 22]);
     await Promise.all(scales.map((scale) => scale.saveAnyway()));
     await cloud(watcher, 'waiting', 2).waitFor();
 
@@ -49,26 +66,45 @@ for (const host of ['127.0.0.1', PLAIN_HOST]) {
     await Promise.all([first, second].map(({ page }) => page.goto('/')));
     await Promise.all([first, second, watcher].map((tab) => cloud(tab, 'done').waitFor()));
     assert.deepEqual(await newWeights(), [21, 22]);
+
+    await first.button('home.profile').click();
+    await first.button('accounts.signOut').click();
+    await first.page
+      .getByRole('dialog')
+      .getByRole('button', { name: first.t('sync.signOut.confirm') })
+      .click();
+    await second.page.getByTestId('screen-SignIn').waitFor();
+
+    // On plain HTTP Chromium says that it ignores this header, which is no fault of the app's.
+    const faults = first.errors.filter((text) => !text.includes('Cross-Origin-Opener-Policy'));
+    first.errors.splice(0, Infinity, ...faults);
   });
 }
 
 test('with storage full a save fails visibly, and the form keeps its values', async (t) => {
   const { server, open, growers, newWeights } = await startGate(t);
-  const phone = await open();
-  const devtools = await phone.context.newCDPSession(phone.page);
+  const phone = await open({ language: null });
+  const { page } = phone;
+  // Chromium remembers how much room an origin had, so the limit is set on one not yet visited.
+  const origin = server.url.replace('127.0.0.1', 'localhost');
+  const devtools = await phone.context.newCDPSession(page);
   const setQuota = (quotaSize) =>
-    devtools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
+    devtools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
+  await setQuota(20_000_000);
+  await page.goto(origin);
+  await page.getByRole('button', { name: 'English' }).click();
   await phone.signIn('collector');
-  const scale = await typeWeighing(phone, growers[0], 23);
+  const [scale] = await typeWeighings([phone, growers[0], 23]);
 
   await setQuota(1);
+  await page.evaluate(useUpStorage);
   await scale.saveButton.click();
   const refusal = phone.showing(phone.t.problem({ code: 'storage_full' }));
   const anyway = phone.button('weighing.doubt.save');
   await refusal.or(anyway).waitFor();
   if (await anyway.isVisible()) await anyway.click();
   await refusal.waitFor();
-  assert.equal(await phone.page.getByTestId('grossKg').inputValue(), '23');
+  assert.equal(await page.getByTestId('grossKg').inputValue(), '23');
   assert.equal(await scale.receipt.count(), 0);
 
   await setQuota(undefined);
@@ -85,7 +121,8 @@ for (const language of LANGUAGES) {
     await cloud(phone, 'done').waitFor();
     await phone.goOffline();
     for (const [index, grossKg] of [24, 25].entries()) {
-      await (await typeWeighing(phone, growers[index], grossKg)).saveAnyway();
+      const [scale] = await typeWeighings([phone, growers[index], grossKg]);
+      await scale.saveAnyway();
       await page.goto('/');
     }
     await cloud(phone, 'waiting', 2).click();

@@ -43,7 +43,7 @@ const AttentionRow = ({ entry }) => {
   return (
     <Row
       title={name ?? kindName}
-      subtitle={[name && kindName, deed, t.dateTime(madeAt)].filter(Boolean).join(' · ')}
+      subtitle={`${name ? `${kindName} · ` : ''}${deed}\n${t.dateTime(madeAt)}`}
       figure={figureOf(record, t)}
       sync={{ state: isRefused(entry) ? 'refused' : 'held', problem }}
     >

@@ -1,13 +1,9 @@
+import chunks from '@tea-grower/domain/chunks';
 import Problem from '@tea-grower/domain/Problem';
 import Folder, { EMPTY_PART, partKey } from './Folder.js';
 import { FIRST_META, LAYOUT_VERSION, META, shapeOf } from './layout.js';
 
 const MAX_KEYS = 450;
-
-const inGroups = (items) =>
-  Array.from({ length: Math.ceil(items.length / MAX_KEYS) }, (_, index) =>
-    items.slice(index * MAX_KEYS, (index + 1) * MAX_KEYS),
-  );
 
 /**
  * An account's AsyncStorage as folders of rows, some of them in memory. Memory changes only after a
@@ -46,7 +42,9 @@ export default class Disk {
   async #read(names) {
     const numbersOf = (name) => [...(this.#partNumbers.get(name) ?? [])].sort((a, b) => a - b);
     const keys = names.flatMap((name) => numbersOf(name).map((number) => partKey(name, number)));
-    const groups = await Promise.all(inGroups(keys).map((group) => this.#storage.getMany(group)));
+    const groups = await Promise.all(
+      chunks(keys, MAX_KEYS).map((group) => this.#storage.getMany(group)),
+    );
     const texts = Object.assign({}, ...groups);
     return names.map((name) => {
       const stored = numbersOf(name).map((part) => [
@@ -122,7 +120,7 @@ export default class Disk {
   }
 
   async #remove(keys) {
-    for (const group of inGroups(keys)) {
+    for (const group of chunks(keys, MAX_KEYS)) {
       await this.#storage.removeMany(group);
       group.forEach((key) => this.#note(key, false));
     }
