@@ -10,7 +10,8 @@ test('signing out says how many changes are unsent, and keeps them from the next
     screen.findByRole('button', { name: phone.t(`sync.state.${state}`, { number }) });
   const signOut = async (message, number) => {
     await phone.press('home.profile');
-    await phone.press('accounts.signOut');
+    // `phone.press` would wait for the question to be answered.
+    fireEvent.press(await screen.findByRole('button', { name: phone.t('accounts.signOut') }));
     await phone.find(`sync.signOut.${message}`, { number });
     const buttons = screen.getAllByRole('button', { name: phone.t('sync.signOut.confirm') });
     fireEvent.press(buttons.at(-1));
