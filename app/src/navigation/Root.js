@@ -47,7 +47,13 @@ const Root = () => {
         linking={linking}
         documentTitle={{ formatter: () => t('common.appName') }}
       >
-        <Navigator initialRouteName={first} screenOptions={OPTIONS} screenLayout={guarded}>
+        {/* Without the key, a closing screen would be drawn once more with no account. */}
+        <Navigator
+          key={account?.id}
+          initialRouteName={first}
+          screenOptions={OPTIONS}
+          screenLayout={guarded}
+        >
           {first === 'Tabs' && (
             <Screen name='Tabs' navigationKey={account.id} component={RoleTabs} />
           )}
