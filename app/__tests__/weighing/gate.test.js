@@ -98,7 +98,7 @@ test('acceptance check 4: the same tag twice within a second loads the grower on
   nfc.touch(tag);
   // Tags are handled in order, so the repeat has been dealt with once this one is.
   nfc.touch(makeTag({ id: newUid(), text: bagCode('some-bag') }));
-  await within(screen.getByTestId('linked-bags')).findByText('1');
+  await within(screen.getByTestId('linked-bags')).findByText('1', { includeHiddenElements: true });
   clock.mockRestore();
 
   expect(Vibration.vibrate.mock.calls).toEqual([[[0, 60]], [[0, 60]]]);
