@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { bagCode, growerCode, growerTagCode } from '@tea-grower/domain/codes';
+import { bagName } from '@tea-grower/domain/records/bags';
 import { Share, Vibration } from 'react-native';
 import { camera } from '../support/native/camera';
 import { location } from '../support/native/location';
@@ -89,7 +90,7 @@ test('the main job: a tag, a weight and a receipt with no signal, then one verif
 
 test('acceptance check 4: the same tag twice within a second loads the grower once, with no error', async () => {
   const { name, tag } = await newGrower();
-  await openGate();
+  const phone = await openGate();
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   await touch(tag);
   await named(name);
@@ -98,7 +99,9 @@ test('acceptance check 4: the same tag twice within a second loads the grower on
   nfc.touch(tag);
   // Tags are handled in order, so the repeat has been dealt with once this one is.
   nfc.touch(makeTag({ id: newUid(), text: bagCode('some-bag') }));
-  await within(screen.getByTestId('linked-bags')).findByText('1', { includeHiddenElements: true });
+  await waitFor(() => expect(Vibration.vibrate).toHaveBeenCalledTimes(2));
+  fireEvent.press(screen.getByTestId('linked-bags'));
+  await phone.find('weighing.bags.bag', { number: bagName({ id: 'some-bag' }) });
   clock.mockRestore();
 
   expect(Vibration.vibrate.mock.calls).toEqual([[[0, 60]], [[0, 60]]]);
