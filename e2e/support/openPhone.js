@@ -43,6 +43,8 @@ const openTab = async ({ context, errors, t }) => {
     },
     /** Another tab of the same browser, with finders of its own. */
     openTab: () => openTab({ context, errors, t }),
+    /** Waits until nothing is queued, by the cloud on the tabs, which stay mounted under any screen. */
+    allSent: () => page.getByLabel(t('sync.state.done')).first().waitFor({ state: 'attached' }),
     goOnline: () => context.setOffline(false),
     /** Saves screenshots/NAME-LANGUAGE.png. */
     async screenshot(name) {

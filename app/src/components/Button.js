@@ -16,7 +16,7 @@ const Button = ({ label, onPress, variant = 'filled', icon, busy, disabled, styl
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
-      onPress={isBusy ? undefined : press}
+      onPress={isBusy ? undefined : () => press()}
       disabled={disabled}
       aria-busy={isBusy}
       style={[styles.button, styles[variant], disabled && styles.disabled, style]}

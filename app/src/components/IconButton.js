@@ -20,7 +20,7 @@ const IconButton = ({
   const button = (
     <Touchable
       label={label}
-      onPress={press}
+      onPress={() => press()}
       disabled={disabled}
       style={[styles.button, disabled && styles.disabled, style]}
       {...props}

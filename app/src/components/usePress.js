@@ -10,12 +10,12 @@ export default (onPress, { showsBusy = true } = {}) => {
   const showInSheet = useContext(SheetFailureContext);
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const press = async () => {
+  const press = async (...given) => {
     if (running.current) return;
     running.current = true;
     showInSheet?.current?.(null);
     try {
-      const result = onPress();
+      const result = onPress(...given);
       if (result?.then) {
         setBusy(showsBusy);
         await result;

@@ -1,0 +1,5 @@
+export default {
+  collection: 'truck-outline',
+  subsidy: 'hand-coin-outline',
+  service: 'toolbox-outline',
+};

@@ -1,0 +1,10 @@
+import { BUYER_ROLES } from '@tea-grower/domain/roles';
+import RouteScreen from './RouteScreen';
+import TodaysRoute from './TodaysRoute';
+
+export default {
+  screens: { Route: { component: RouteScreen, who: BUYER_ROLES } },
+  tiles: [{ screen: 'Route', label: 'routes.title', icon: 'map-marker-path', order: 14 }],
+  sections: [{ slot: 'body', component: TodaysRoute, who: ['collector', 'dealer'], order: 55 }],
+  corrects: { routes: ({ date, centerId }) => ['Route', { date, centerId }] },
+};

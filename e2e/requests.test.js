@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { today } from '../domain/calendar.js';
+import startWorld from './support/startWorld.js';
+
+// Matched whole, as 'Not yet acknowledged' holds the same word.
+const ACKNOWLEDGED = /^Acknowledged$/;
+
+const cancelButton = (phone) => phone.button('requests.moves.cancelled');
+
+const askForCollection = async (grower) => {
+  await grower.tab('Requests').click();
+  await grower.button('requests.add').click();
+  await grower.text('requests.purposes.collection').click();
+  await grower.field('requests.estimatedKg').fill('33');
+  await grower.button('requests.send').click();
+  await cancelButton(grower).waitFor();
+  await grower.allSent();
+};
+
+test('acceptance check 8: a grower is not offered to cancel an accepted collection request', async (t) => {
+  const { open } = await startWorld(t);
+  const grower = await open({ as: 'grower' });
+  await askForCollection(grower);
+
+  const collector = await open({ as: 'collector' });
+  await collector.text('common.kgValue', { value: 33 }).click();
+  await collector.button('requests.moves.accepted').click();
+  await collector.button('requests.moves.done').waitFor();
+  await collector.allSent();
+
+  await grower.page.reload();
+  await grower.text('requests.statuses.accepted').waitFor();
+  assert.equal(await cancelButton(grower).count(), 0);
+});
+
+test('a cancel queued offline that loses to an acceptance is explained', async (t) => {
+  const { server, open } = await startWorld(t);
+  const grower = await open({ as: 'grower', language: 'si' });
+  await askForCollection(grower);
+  await grower.goOffline();
+  await cancelButton(grower).click();
+  await grower.page
+    .getByRole('dialog')
+    .getByRole('button', { name: grower.t('requests.moves.cancelled') })
+    .click();
+  await grower.text('requests.statuses.cancelled').waitFor();
+
+  const collector = await server.as('collector');
+  const { id } = (await collector.list('/requests')).find(
+    ({ payload }) => payload.estimatedKg === 33,
+  );
+  await collector.put(`/requests/${id}`, { status: 'accepted' });
+  await grower.goOnline();
+  await grower.showing(grower.t.problem({ code: 'request_answered' })).waitFor();
+  await grower.text('requests.statuses.accepted').waitFor();
+  assert.equal((await collector.get(`/requests/${id}`)).status, 'accepted');
+});
+
+test('acceptance check 9: a finished service is rated once, and the provider’s average follows', async (t) => {
+  const { server, open } = await startWorld(t);
+  const provider = await open({ as: 'provider' });
+  await provider.showing('Soil testing').click();
+  await provider.button('requests.moves.accepted').click();
+  await provider.button('requests.moves.done').click();
+  await provider.text('requests.statuses.done').waitFor();
+  await provider.allSent();
+
+  const grower = await open({ as: 'grower' });
+  await grower.tab('Requests').click();
+  await grower.showing('Soil testing').click();
+  await grower.button('providers.rate').click();
+  await grower.page.getByRole('radio', { name: grower.t('providers.stars', { count: 4 }) }).click();
+  await grower.button('common.save').click();
+  await grower.text('providers.rating').waitFor();
+  await grower.allSent();
+  assert.equal(await grower.button('providers.rate').count(), 0);
+
+  await provider.page.goto('/');
+  await provider.showing('4.0').waitFor();
+  const api = await server.as('grower');
+  const [{ requestId }] = await api.list('/ratings');
+  assert.equal(await api.refusal('POST', '/ratings', { requestId, stars: 1 }), 'already_rated');
+});
+
+test('a provider lists a service, and a grower of that district asks for it', async (t) => {
+  const { server, open } = await startWorld(t);
+  const provider = await open({ as: 'provider' });
+  await provider.tab('Services').click();
+  await provider.button('providers.add').click();
+  await provider.field('providers.serviceName').fill('Drain cutting');
+  await provider.field('providers.price').fill('4,500');
+  await provider.field('providers.unit').fill('day');
+  await provider.page.getByRole('checkbox', { name: 'Thu' }).click();
+  await provider.button('common.save').click();
+  await provider.showing('Drain cutting').waitFor();
+  await provider.allSent();
+
+  const grower = await open({ as: 'grower' });
+  await grower.button('providers.services').click();
+  await grower.showing('Drain cutting').click();
+  await grower.button('requests.send').click();
+  await cancelButton(grower).waitFor();
+  await grower.allSent();
+  const received = await (await server.as('provider')).list('/requests');
+  assert.equal(
+    received.find(({ serviceName }) => serviceName === 'Drain cutting').payload.date,
+    today(),
+  );
+});
+
+test('the collector acknowledges the leaf that a grower says will be ready', async (t) => {
+  const { open } = await startWorld(t);
+  const grower = await open({ as: 'grower' });
+  await grower.button('requests.availability.title').click();
+  await grower.text('requests.availability.unseen').click();
+  await grower.field('requests.availability.kg').fill('31.5');
+  await grower.button('common.save').click();
+  await grower.text('common.kgValue', { value: 31.5 }).waitFor();
+  await grower.allSent();
+
+  const collector = await open({ as: 'collector' });
+  await collector.button('requests.availability.title').click();
+  await collector.text('common.kgValue', { value: 31.5 }).waitFor();
+  await collector.button('requests.availability.acknowledge').click();
+  await collector.showing(ACKNOWLEDGED).waitFor();
+  await collector.allSent();
+
+  await grower.page.reload();
+  await grower.showing(ACKNOWLEDGED).waitFor();
+  assert.equal(await grower.text('requests.availability.unseen').count(), 0);
+});
