@@ -65,7 +65,12 @@ test('on an empty server, the screens lead from the setup link to the first weig
   await admin.showing('නිමල්').click();
   await admin.button('accounts.approvals.approve').click();
   await admin.page.getByRole('checkbox', { name: 'Kuruwita' }).click();
+  await admin.page.getByRole('checkbox', { name: 'Kuruwita', checked: true }).waitFor();
+  await admin.text('shared.sync.waiting').waitFor({ state: 'hidden' });
 
+  await collector.tab('Home').waitFor();
+  // The approval may have arrived before the centre, which would then wait for the next poll.
+  await collector.page.reload();
   await collector.tab('Growers').click();
   await collector.showing('Sunil Perera').click();
   await collector.button('registry.weigh').click();

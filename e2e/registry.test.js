@@ -111,11 +111,7 @@ test('cards print ten to an A4 sheet, scannable and in each grower’s language'
   const { server, open } = await startWorld(t);
   const client = await server.as('dealer');
   const [centerId] = client.user.centerIds;
-  const names = [
-    '<b>Bold</b> & Sons',
-    'ராமன் '.repeat(16).trim(),
-    'சுப்பிரமணியம் கோவிந்தசாமி',
-  ];
+  const names = ['<b>Bold</b> & Sons', 'ராமன் '.repeat(16).trim(), 'சுப்பிரமணியம் கோவிந்தசாமி'];
   for (const [index, name] of names.entries()) {
     await client.create('/growers', { name, centerId, language: 'ta', leafBookNo: `${index + 1}` });
   }
@@ -134,7 +130,6 @@ test('cards print ten to an A4 sheet, scannable and in each grower’s language'
   await paper.goto('/health');
   await paper.setContent(await printed.content());
   await paper.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
-  await paper.screenshot({ path: '/tmp/acc_cards.png' }); // TEMP
   const cards = paper.locator('.card');
   assert.ok((await cards.first().innerText()).includes(names[0]));
   const tamil = cards.filter({ hasText: 'முத்துலட்சுமி' });

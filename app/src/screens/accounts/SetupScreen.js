@@ -12,15 +12,19 @@ import DistrictField from './DistrictField';
 import PersonFields from './PersonFields';
 
 /** Where the operator's one-time link leads: it creates a factory and its admin. */
-const SetupScreen = () => {
+const SetupScreen = ({ navigation }) => {
   const t = useT();
   const api = usePublicApi();
   const { acceptSession } = useSession();
   const token = setupSecret();
   const form = useDomainForm({
     fields: setupFields,
-    onSubmit: async (values) =>
-      acceptSession(await api.post('/auth/setup', { ...values, token, language: t.language })),
+    onSubmit: async (values) => {
+      const reply = await api.post('/auth/setup', { ...values, token, language: t.language });
+      // Every account may open this screen, so signing in would not leave it.
+      navigation.goBack();
+      acceptSession(reply);
+    },
   });
   return (
     <FormScreen
