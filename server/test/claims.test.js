@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { today } from '../../domain/calendar.js';
+import { addMonths, thisMonth, today } from '../../domain/calendar.js';
 import { someLeaf } from './support/installation.js';
 import serverFor from './support/serverFor.js';
 
@@ -110,5 +110,24 @@ test('a claim code is only for an unclaimed record of one’s own, for a while, 
   assert.equal(
     (await Promise.all(guesses)).filter((refusal) => refusal === 'code_wrong').length,
     8,
+  );
+});
+
+test('nobody is paid twice for a month after two books of one factory become one', async (t) => {
+  const server = await serverFor(t);
+  const [grower, admin] = await Promise.all(['grower', 'factory'].map(server.as));
+  const month = addMonths(thisMonth(), -1);
+  const { book, code } = await bookAt(admin);
+  await admin.create('/weighings', { ...someLeaf(book.id), at: `${month}-15T04:00:00Z` });
+  await admin.post('/payouts', { month });
+  const paid = idsOf(await admin.list('/payouts'));
+
+  await grower.post('/claims', { code });
+  await admin.post('/payouts', { month });
+
+  assert.deepEqual(idsOf(await admin.list('/payouts')), paid);
+  assert.equal(
+    (await grower.list('/payouts')).filter((payout) => payout.month === month).length,
+    2,
   );
 });
