@@ -73,7 +73,6 @@ const BagsScreen = ({ navigation }) => {
         add={{ label: t('bags.add'), onPress: () => navigation.navigate('BagForm') }}
         renderRow={(bag) => (
           <Row
-            icon='sack'
             title={bagName(bag)}
             subtitle={bag.statusAt && t.dateTime(bag.statusAt)}
             badge={<BagStatus status={bag.status} />}

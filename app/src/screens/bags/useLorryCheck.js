@@ -2,12 +2,16 @@ import { useRef, useState } from 'react';
 import { dayOf } from '@tea-grower/domain/calendar';
 import { changedFields } from '@tea-grower/domain/sameValue';
 import { withBag } from '@tea-grower/domain/typedMeasure';
-import { latestWeighing, rememberedMeasure } from '@tea-grower/domain/weighingHabits';
+import {
+  latestWeighing,
+  recentPeriods,
+  rememberedMeasure,
+} from '@tea-grower/domain/weighingHabits';
 import confirm from '../../components/confirm';
 import useScanner from '../../components/scanning/useScanner';
 import { useT } from '../../i18n';
-import { buzz } from '../../services/buzz';
 import { useChanges, useDraft, useRecords } from '../../redux/hooks';
+import { buzz } from '../../services/buzz';
 import useToday from '../weighing/useToday';
 import useBags from './useBags';
 
@@ -21,7 +25,7 @@ export default (collector, onSaved) => {
   const { draft, keep, clear } = useDraft(draftName);
   const [own, setOwn] = useState(null);
   const isSaving = useRef(false);
-  const { records: weighings } = useRecords('weighings', today);
+  const { records: weighings } = useRecords('weighings', recentPeriods(today));
 
   // The collector's own tare, so that both scales take the same off for the same bags.
   const latest = latestWeighing(weighings, collector.id, new Date().toISOString());

@@ -1,6 +1,7 @@
 import { thisMonth } from '@tea-grower/domain/calendar';
 import { bookTotals, entriesIn, inBookOrder } from '@tea-grower/domain/leafBook';
 import Button from '../../components/Button';
+import Line from '../../components/Line';
 import PeriodStepper from '../../components/PeriodStepper';
 import RecordList from '../../components/RecordList';
 import SummaryCard from '../../components/SummaryCard';
@@ -34,11 +35,11 @@ const StatementScreen = ({ navigation, route }) => {
       }
       header={
         hasEntries && (
-          <SummaryCard
-            testID='statement-totals'
-            total={verifiedTotal(t, totals)}
-            lines={sideTotals(t, totals)}
-          />
+          <SummaryCard testID='statement-totals' total={verifiedTotal(t, totals)}>
+            {sideTotals(t, totals).map((line) => (
+              <Line key={line.label} {...line} />
+            ))}
+          </SummaryCard>
         )
       }
       records={entries}
