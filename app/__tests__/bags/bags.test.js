@@ -33,7 +33,7 @@ const filledBag = async (label, uid, grossKg) => {
   const { growerId } = (await server.as('grower')).user;
   const measure = { grossKg, bagCount: 1, tarePerBagKg: 0.5, deductionPct: 10 };
   await collector.create('/weighings', { ...measure, growerId, bagIds: [id] });
-  return makeTag({ id: uid, text: bagCode(id) });
+  return { number: label, tag: makeTag({ id: uid, text: bagCode(id) }) };
 };
 
 test('a new bag gets its id written to a tag, and a number in use is refused', async () => {
@@ -82,12 +82,12 @@ test('a lorry is checked load by load, and compared before the water deduction',
   const second = await filledBag('L-2', '04AA0000000012', 30.5);
   const phone = await openHome('factory');
   const { t } = phone;
-  const weighLoad = async (tag, grossKg) => {
+  const weighLoad = async ({ tag, number }, grossKg) => {
     await screen.findByTestId('linked-bags');
     await touch(tag);
-    await within(screen.getByTestId('linked-bags')).findByText('1', {
-      includeHiddenElements: true,
-    });
+    await phone.press('weighing.bags.title');
+    await phone.find('weighing.bags.bag', { number });
+    await phone.press('common.done');
     fireEvent.changeText(screen.getByTestId('grossKg'), grossKg);
     fireEvent.press(screen.getByTestId('save-weighing'));
   };
@@ -109,6 +109,7 @@ test('a lorry is checked load by load, and compared before the water deduction',
 
   await phone.press('bags.gate.check');
   fireEvent.press(await screen.findByText('Nimal Bandara'));
-  await weighLoad(first, '20');
+  // Another UID, since a repeat of the first within 2 s would be ignored.
+  await weighLoad({ ...first, tag: { ...first.tag, id: '04AA0000000013' } }, '20');
   await phone.find('bags.check.again', { number: 1 });
 });

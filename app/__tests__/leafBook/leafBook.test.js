@@ -60,7 +60,7 @@ test('an own entry is added, edited and deleted, and never joins the verified to
   await waitFor(async () => expect(await ownKgOnServer()).toEqual([14]));
 
   fireEvent.press(book().getByText('Back plot'));
-  await phone.press('common.delete');
+  fireEvent.press(await screen.findByRole('button', { name: phone.t('common.delete') }));
   await phone.find('shared.form.deleteTitle');
   fireEvent.press(screen.getAllByRole('button', { name: phone.t('common.delete') }).at(-1));
   await waitFor(async () => expect(await ownKgOnServer()).toEqual([]));
