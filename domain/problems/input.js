@@ -26,7 +26,7 @@ export default {
   not_a_number: {
     status: 400,
     en: 'Type a number, with a dot for decimals, like 47.5.',
-    si: 'ඉලක්කමක් ලියන්න. දශම සඳහා තිත යොදන්න, උදා: 47.5.',
+    si: 'සංඛ්‍යාවක් ලියන්න. දශම සඳහා තිත යොදන්න, උදා: 47.5.',
     ta: 'எண்ணை எழுதுங்கள். தசமத்துக்குப் புள்ளி இடுங்கள், உதாரணம்: 47.5.',
   },
   not_above_zero: {
@@ -50,7 +50,7 @@ export default {
   not_whole: {
     status: 400,
     en: 'Type a whole number.',
-    si: 'පූර්ණ සංඛ්‍යාවක් ලියන්න.',
+    si: 'දශම නැති සංඛ්‍යාවක් ලියන්න.',
     ta: 'முழு எண்ணை எழுதுங்கள்.',
   },
   too_many_decimals: {
@@ -62,7 +62,7 @@ export default {
   too_few: {
     status: 400,
     en: 'Add at least %{least}.',
-    si: 'අවම වශයෙන් %{least}ක් එකතු කරන්න.',
+    si: 'අවම වශයෙන් %{least}ක් එක් කරන්න.',
     ta: 'குறைந்தது %{least} சேருங்கள்.',
   },
   too_many: {
@@ -74,7 +74,7 @@ export default {
   date_invalid: {
     status: 400,
     en: 'This is not a valid date.',
-    si: 'මෙය වලංගු දිනයක් නොවේ.',
+    si: 'මෙය නිවැරදි දිනයක් නොවේ.',
     ta: 'இது சரியான திகதி அல்ல.',
   },
   date_in_future: {

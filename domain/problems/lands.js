@@ -8,7 +8,7 @@ export default {
   boundary_crosses: {
     status: 400,
     en: 'The boundary crosses itself. Undo, and mark the corners in order.',
-    si: 'මායිම් රේඛා එකිනෙක කැපේ. ආපසු ගොස් කොන් පිළිවෙළට ලකුණු කරන්න.',
+    si: 'මායිම් රේඛා එකිනෙක කැපේ. ලකුණු ආපසු ගෙන, කොන් පිළිවෙළට ලකුණු කරන්න.',
     ta: 'எல்லைக் கோடுகள் ஒன்றையொன்று வெட்டுகின்றன. மீளப்பெற்று, மூலைகளை ஒழுங்காகக் குறியுங்கள்.',
   },
   boundary_no_area: {
@@ -26,13 +26,13 @@ export default {
   weather_not_set_up: {
     status: 503,
     en: 'This server has no weather source. Its operator needs to set WEATHER_URL.',
-    si: 'මෙම සේවාදායකයට කාලගුණ මූලාශ්‍රයක් නැත. එහි පරිපාලක WEATHER_URL සැකසිය යුතුයි.',
+    si: 'මෙම සර්වරයට කාලගුණ සේවාවක් නැත. සර්වරය භාර අය WEATHER_URL සැකසිය යුතුයි.',
     ta: 'இந்தச் சேவையகத்துக்கு வானிலை மூலம் இல்லை. அதன் நிர்வாகி WEATHER_URL ஐ அமைக்க வேண்டும்.',
   },
   weather_failed: {
     status: 502,
     en: 'The weather source gave no forecast. Try again later.',
-    si: 'කාලගුණ මූලාශ්‍රයෙන් අනාවැකියක් ලැබුණේ නැත. පසුව නැවත උත්සාහ කරන්න.',
+    si: 'කාලගුණ සේවාවෙන් අනාවැකියක් ලැබුණේ නැත. පසුව නැවත උත්සාහ කරන්න.',
     ta: 'வானிலை மூலத்திலிருந்து முன்னறிவிப்பு கிடைக்கவில்லை. பின்னர் மீண்டும் முயலுங்கள்.',
   },
 };

@@ -2,7 +2,7 @@ export default {
   bad_request: {
     status: 400,
     en: 'The server could not read this request.',
-    si: 'සේවාදායකයට මෙම ඉල්ලීම කියවිය නොහැකි විය.',
+    si: 'සර්වරයට මෙම ඉල්ලීම කියවිය නොහැකි විය.',
     ta: 'இந்தக் கோரிக்கையைச் சேவையகத்தால் வாசிக்க முடியவில்லை.',
   },
   cursor_invalid: {
@@ -38,7 +38,7 @@ export default {
   not_found: {
     status: 404,
     en: 'This record was not found. It may have been deleted.',
-    si: 'මෙම සටහන හමු නොවීය. එය මකා දමා තිබිය හැක.',
+    si: 'මෙම සටහන හමු වුණේ නැත. එය මකා දමා තිබිය හැක.',
     ta: 'இந்தப் பதிவு கிடைக்கவில்லை. அது நீக்கப்பட்டிருக்கலாம்.',
   },
   id_conflict: {
@@ -50,7 +50,7 @@ export default {
   history_restored: {
     status: 409,
     en: 'The server was restored from a backup. Load the list from the start.',
-    si: 'සේවාදායකය උපස්ථයකින් ප්‍රතිස්ථාපනය කර ඇත. ලැයිස්තුව මුල සිට ලබා ගන්න.',
+    si: 'සර්වරය බැකප් පිටපතකින් යළි පිහිටුවා ඇත. ලැයිස්තුව මුල සිට ලබා ගන්න.',
     ta: 'சேவையகம் காப்புப்பிரதியிலிருந்து மீட்கப்பட்டது. பட்டியலை முதலிலிருந்து பெறுங்கள்.',
   },
   too_big: {
@@ -68,7 +68,7 @@ export default {
   server_failed: {
     status: 500,
     en: 'The server could not finish this. Try again later.',
-    si: 'සේවාදායකයට මෙය අවසන් කළ නොහැකි විය. පසුව නැවත උත්සාහ කරන්න.',
+    si: 'සර්වරයට මෙය අවසන් කළ නොහැකි විය. පසුව නැවත උත්සාහ කරන්න.',
     ta: 'சேவையகத்தால் இதை முடிக்க முடியவில்லை. பின்னர் மீண்டும் முயலுங்கள்.',
   },
 };

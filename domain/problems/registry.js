@@ -2,7 +2,7 @@ export default {
   book_number_taken: {
     status: 409,
     en: 'Another grower of this factory has book number %{number}. The next free one is %{free}.',
-    si: 'පොත් අංක %{number} මෙම කර්මාන්තශාලාවේ වෙනත් වගාකරුවෙකුට ඇත. ඊළඟ හිස් අංකය %{free}.',
+    si: 'පොත් අංකය %{number} මෙම කර්මාන්තශාලාවේ වෙනත් වගාකරුවෙකුට ඇත. ඊළඟ හිස් අංකය %{free}.',
     ta: 'புத்தக இலக்கம் %{number} இந்தத் தொழிற்சாலையின் வேறொரு செய்கையாளருக்கு உள்ளது. அடுத்த வெற்று இலக்கம் %{free}.',
   },
   center_not_empty: {
@@ -14,7 +14,7 @@ export default {
   not_factory_staff: {
     status: 400,
     en: 'Choose an approved person of this factory with the right role.',
-    si: 'මෙම කර්මාන්තශාලාවේ අදාළ භූමිකාව ඇති, අනුමත අයෙකු තෝරන්න.',
+    si: 'මෙම කර්මාන්තශාලාවේ අදාළ කාර්යභාරය ඇති, අනුමත අයෙකු තෝරන්න.',
     ta: 'இந்தத் தொழிற்சாலையில் உரிய பணிக்கு அங்கீகரிக்கப்பட்ட ஒருவரைத் தெரிவுசெய்யுங்கள்.',
   },
   likely_duplicate: {
@@ -62,7 +62,7 @@ export default {
   join_answered: {
     status: 409,
     en: 'This request to join has already been answered.',
-    si: 'එක්වීමේ මෙම ඉල්ලීමට දැනටමත් පිළිතුරු දී ඇත.',
+    si: 'එක් වීමේ මෙම ඉල්ලීමට දැනටමත් පිළිතුරු දී ඇත.',
     ta: 'இணைவதற்கான இந்தக் கோரிக்கைக்கு ஏற்கனவே பதிலளிக்கப்பட்டுள்ளது.',
   },
 };

@@ -2,25 +2,25 @@ export default {
   no_center: {
     status: 409,
     en: 'Join a collection centre first, so that a collector can see this.',
-    si: 'දළු එකතු කරන්නාට මෙය පෙනීමට, පළමුව එකතු කිරීමේ ස්ථානයකට සම්බන්ධ වන්න.',
+    si: 'දළු එකතු කරන්නාට මෙය පෙනීමට, පළමුව එකතු කිරීමේ ස්ථානයකට එක් වන්න.',
     ta: 'சேகரிப்பாளர் இதைப் பார்க்க, முதலில் ஒரு சேகரிப்பு நிலையத்தில் இணையுங்கள்.',
   },
   request_answered: {
     status: 409,
     en: 'This request was answered before your cancellation arrived, so it was not cancelled.',
-    si: 'ඔබේ අවලංගු කිරීම ලැබීමට පෙර මෙම ඉල්ලීමට පිළිතුරු ලැබී ඇති නිසා එය අවලංගු නොවීය.',
+    si: 'ඔබ මෙම ඉල්ලීම ඉවත් කරගැනීමට පෙර එයට පිළිතුරු දී ඇති නිසා එය ඉවත් වුණේ නැත.',
     ta: 'உங்கள் இரத்து வந்துசேர முன்பே இந்தக் கோரிக்கைக்குப் பதிலளிக்கப்பட்டதால், அது இரத்தாகவில்லை.',
   },
   request_cancelled: {
     status: 409,
     en: 'The grower has already cancelled this request.',
-    si: 'වගාකරු දැනටමත් මෙම ඉල්ලීම අවලංගු කර ඇත.',
+    si: 'වගාකරු දැනටමත් මෙම ඉල්ලීම ඉවත් කරගෙන ඇත.',
     ta: 'செய்கையாளர் ஏற்கனவே இந்தக் கோரிக்கையை இரத்துச் செய்துவிட்டார்.',
   },
   request_move_refused: {
     status: 409,
     en: 'You cannot take this step from the request’s present status.',
-    si: 'ඉල්ලීමේ වත්මන් තත්ත්වය අනුව ඔබට මෙම පියවර ගත නොහැක.',
+    si: 'ඉල්ලීම දැන් ඇති තත්ත්වය අනුව ඔබට මෙය කළ නොහැක.',
     ta: 'கோரிக்கையின் தற்போதைய நிலையில் இந்தப் படியை நீங்கள் எடுக்க முடியாது.',
   },
   availability_exists: {

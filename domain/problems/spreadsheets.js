@@ -74,7 +74,7 @@ export default {
   import_has_problems: {
     status: 400,
     en: 'Nothing was imported. Rows to correct: %{rows}. The first is row %{row}: %{first}',
-    si: 'කිසිවක් ආයාත කළේ නැත. නිවැරදි කළ යුතු පේළි: %{rows}. පළමුවැන්න %{row} පේළියයි: %{first}',
+    si: 'කිසිවක් ඇතුළත් කළේ නැත. නිවැරදි කළ යුතු පේළි: %{rows}. පළමුවැන්න %{row} පේළියයි: %{first}',
     ta: 'எதுவும் இறக்குமதி செய்யப்படவில்லை. திருத்த வேண்டிய வரிகள்: %{rows}. முதலாவது வரி %{row}: %{first}',
   },
   import_name_missing: {
@@ -98,7 +98,7 @@ export default {
   import_cell_converted: {
     status: 400,
     en: 'The spreadsheet turned this into a date or rounded it. Format the column as text and type it again.',
-    si: 'පැතුරුම්පත මෙය දිනයක් බවට හරවා හෝ වටයා ඇත. තීරුව පෙළ ලෙස සකසා නැවත ටයිප් කරන්න.',
+    si: 'Excel මෙය දිනයක් බවට හරවා හෝ වටයා ඇත. තීරුව පෙළ ලෙස සකසා නැවත ලියන්න.',
     ta: 'விரிதாள் இதைத் திகதியாக மாற்றியுள்ளது அல்லது மட்டந்தட்டியுள்ளது. நிரலை உரையாக அமைத்து மீண்டும் தட்டச்சு செய்யுங்கள்.',
   },
   import_extra_cells: {
@@ -122,13 +122,13 @@ export default {
   import_book_held: {
     status: 409,
     en: '%{name} already has book number %{number}.',
-    si: 'පොත් අංක %{number} දැනටමත් %{name} සතුයි.',
+    si: 'පොත් අංකය %{number} දැනටමත් %{name} සතුයි.',
     ta: 'புத்தக இலக்கம் %{number} ஏற்கனவே %{name} என்பவரிடம் உள்ளது.',
   },
   import_book_elsewhere: {
     status: 409,
     en: 'A grower of another centre has book number %{number}.',
-    si: 'පොත් අංක %{number} වෙනත් ස්ථානයක වගාකරුවෙකුට ඇත.',
+    si: 'පොත් අංකය %{number} වෙනත් ස්ථානයක වගාකරුවෙකුට ඇත.',
     ta: 'புத்தக இலக்கம் %{number} வேறு நிலையத்தின் செய்கையாளர் ஒருவரிடம் உள்ளது.',
   },
 };

@@ -9,7 +9,7 @@ export default {
   pricePerKg: { en: 'Price per kg (Rs)', si: 'කිලෝවක මිල (රු.)', ta: 'கிலோ விலை (ரூ.)' },
   amountLkr: { en: 'Earned (Rs)', si: 'ඉපැයූ මුදල (රු.)', ta: 'ஈட்டிய தொகை (ரூ.)' },
   payLkr: { en: 'To pay (Rs)', si: 'ගෙවිය යුතු (රු.)', ta: 'செலுத்த வேண்டியது (ரூ.)' },
-  settledLkr: { en: 'In payouts (Rs)', si: 'ගෙවීම්වල ඇති (රු.)', ta: 'கொடுப்பனவுகளில் (ரூ.)' },
+  settledLkr: { en: 'In payouts (Rs)', si: 'ගෙවීම්වලට ඇතුළත් (රු.)', ta: 'கொடுப்பனவுகளில் (ரூ.)' },
   waitingKg: {
     en: 'Waiting for the office (kg)',
     si: 'කාර්යාලයේ තීරණයට ඇති (කි.ග්‍රෑ.)',

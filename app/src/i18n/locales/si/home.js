@@ -1,7 +1,7 @@
 export default {
-  online: 'සබැඳියි',
-  offline: 'නොබැඳියි',
-  profile: 'පැතිකඩ',
+  online: 'සම්බන්ධයි',
+  offline: 'සම්බන්ධ නැත',
+  profile: 'මගේ විස්තර',
   tabs: {
     Home: 'මුල් පිටුව',
     LeafBook: 'දළු පොත',
