@@ -6,7 +6,7 @@ const sample = async ({ create, users }) => {
     create('provider', 'services', {
       name,
       priceLkr,
-      unit: 'acre',
+      unit: 'Acre',
       days,
       areas: ['Ratnapura', 'Kegalle'],
     });
