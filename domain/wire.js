@@ -112,9 +112,12 @@ export const unpackChanges = (runs) => {
   }));
 };
 
+// The server takes in bags that it does not know yet, so leaf never waits for the bag it is in.
 const textsIn = (value) => {
   if (typeof value === 'string') return [value];
-  return value && typeof value === 'object' ? Object.values(value).flatMap(textsIn) : [];
+  return value && typeof value === 'object'
+    ? Object.entries(value).flatMap(([name, inner]) => (name === 'bagIds' ? [] : textsIn(inner)))
+    : [];
 };
 
 /** Whether a change is to, or mentions, any of a Set of record ids. */

@@ -39,10 +39,13 @@ const replacementFields = { ...measureFields, id: identifier() };
 /** Whether a weighing adds to a grower's leaf. A check reweighs leaf that is already counted. */
 export const countsAsLeaf = (weighing) => !weighing.voided && !weighing.check;
 
+export const isOwnThatDay = (user, weighing, madeAt) =>
+  weighing.weigherId === user.id && dayOf(madeAt) === dayOf(weighing.at);
+
 /** Collectors void their own on the day of weighing, judged by when they did it. */
 export const mayVoid = (user, weighing, madeAt) => {
   if (weighing.check) return user.role === 'factory';
-  return isOffice(user) || (weighing.weigherId === user.id && dayOf(madeAt) === dayOf(weighing.at));
+  return isOffice(user) || isOwnThatDay(user, weighing, madeAt);
 };
 
 /** A dealer vouches neither for their own weighing nor for the factory's check. */
@@ -139,7 +142,7 @@ export default {
         reason: text({ max: 200 }),
         replacement: anyObject({ optional: true }),
         // The replacement's grower, when the mistake was in who delivered.
-        growerId: ref('growers', { optional: true }),
+        growerId: ref('growers', { optional: true, unseen: true }),
       },
       spawn: replacementOf,
       apply: (weighing, { reason, replacement }, { user, madeAt }) => {

@@ -13,7 +13,7 @@ const LONGEST_WAIT_MS = 45 * DAY_MS;
  * The centre that a weighing belongs to: one where the grower and the weigher both are, or once
  * were. `partedAt` is when the first of them left it.
  */
-const findMeetingPlace = async ({ tx, actor, record, refs: { growerId: grower } }) => {
+const findMeetingPlace = async ({ tx, actor, record, resent, refs: { growerId: grower } }) => {
   for (const id of new Set([
     record.centerId,
     grower.centerId,
@@ -28,8 +28,16 @@ const findMeetingPlace = async ({ tx, actor, record, refs: { growerId: grower } 
       if (leavings.every(Boolean)) return { center, partedAt: leavings.sort()[0] };
     }
   }
-  throw new Problem('grower_not_yours', { field: 'growerId' });
+  // After a restore, the move that brought the two together may yet come from another phone.
+  throw new Problem(resent ? 'reference_unknown' : 'grower_not_yours', { field: 'growerId' });
 };
+
+const reviewOfParting = ({ at }, partedAt) =>
+  partedAt && Date.parse(at) - Date.parse(partedAt) > NEWS_DELAY_MS ? 'reassigned' : null;
+
+// A grower who has moved on has another factory's book by now.
+const bookNoAt = ({ factoryId }, grower) =>
+  grower.factoryId === factoryId ? grower.leafBookNo : null;
 
 /** Leaf that was really taken is not refused for its date or its weigher: the office looks at it. */
 const reasonToReview = ({ tx, actor, record, queued, clockWrong, resent }, partedAt) => {
@@ -40,9 +48,20 @@ const reasonToReview = ({ tx, actor, record, queued, clockWrong, resent }, parte
   if (actor.status === 'suspended') return 'suspended';
   if (queued && (clockWrong || age < -CLOCK_TOLERANCE_MS || (age > LONGEST_WAIT_MS && !resent)))
     return 'clock';
-  return partedAt && Date.parse(record.at) - Date.parse(partedAt) > NEWS_DELAY_MS
-    ? 'reassigned'
-    : null;
+  return reviewOfParting(record, partedAt);
+};
+
+/** Decides whether a void's replacement comes in, and returns what the server changes in it. */
+export const admitReplacement = async (context) => {
+  const { actor, before, spawned, clockWrong, refs } = context;
+  // Only the phone's clock says that a collector did this on the day of weighing.
+  const review = spawned.review ?? (clockWrong && actor.role === 'collector' ? 'clock' : null);
+  if (spawned.growerId === before.growerId) return { review, leafBookNo: before.leafBookNo };
+  const { partedAt } = await findMeetingPlace({ ...context, record: spawned });
+  return {
+    leafBookNo: bookNoAt(spawned, refs.growerId),
+    review: review ?? reviewOfParting(spawned, partedAt),
+  };
 };
 
 /** Decides whether a new weighing comes in, and returns the fields that the server adds to it. */
@@ -60,8 +79,7 @@ export default async (context) => {
     factoryName,
     centerId: center.id,
     centerName: center.name,
-    // A grower who has moved on has another factory's book by now.
-    leafBookNo: refs.growerId.factoryId === actor.factoryId ? record.leafBookNo : null,
+    leafBookNo: bookNoAt(record, refs.growerId),
     review: reasonToReview(context, partedAt),
   };
 };

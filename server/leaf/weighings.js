@@ -1,18 +1,18 @@
-import Problem from '../../domain/Problem.js';
-import weighings, { mayAccept } from '../../domain/records/weighings.js';
-import { BUYER_ROLES, OFFICE_ROLES, worksAt } from '../../domain/roles.js';
+import weighings, { isOwnThatDay, mayAccept } from '../../domain/records/weighings.js';
+import { BUYER_ROLES, OFFICE_ROLES } from '../../domain/roles.js';
 import { linkBags, relinkBags } from '../bags/steps.js';
 import completeCollections from '../requests/completeCollections.js';
 import channel from '../store/channel.js';
 import defineResource from '../store/defineResource.js';
-import admitWeighing from './admitWeighing.js';
+import admitWeighing, { admitReplacement } from './admitWeighing.js';
 import { enterWeighing, reenterWeighing } from './leafEntries.js';
 
 const mayStandAt = (actor, { stage }) => stage === 'farm_gate' || actor.role === 'factory';
 
-const takeIn = (tx, weighing) => {
+const takeIn = async (tx, actor, weighing) => {
   enterWeighing(tx, weighing);
-  return linkBags(tx, weighing);
+  await linkBags(tx, weighing);
+  await completeCollections(tx, actor, weighing);
 };
 
 const revise = async (tx, weighing) => {
@@ -31,27 +31,23 @@ export default defineResource(weighings, {
     roles: BUYER_ROLES,
     allow: ({ actor, record }) => mayStandAt(actor, record),
     prepare: admitWeighing,
-    after: async ({ tx, actor, record }) => {
-      await takeIn(tx, record);
-      await completeCollections(tx, actor, record);
-    },
+    after: ({ tx, actor, record }) => takeIn(tx, actor, record),
   },
   actions: {
     void: {
       roles: BUYER_ROLES,
       once: true,
       audited: true,
-      // A collector who was reassigned while offline no longer sees what they voided.
-      reaches: (weighing, actor) => weighing.weigherId === actor.id && actor.role === 'collector',
-      prepare: ({ actor, before, refs: { growerId: grower } }) => {
-        const isAnother = grower && grower.id !== before.growerId;
-        if (isAnother && !worksAt(actor, { id: grower.centerId, factoryId: grower.factoryId })) {
-          throw new Problem('grower_not_yours', { field: 'growerId' });
-        }
+      // A weigher who was reassigned or suspended while offline no longer sees what they voided.
+      reaches: (weighing, actor) => weighing.weigherId === actor.id,
+      allow: ({ tx, actor, before, madeAt }) =>
+        tx.resources.weighings.isVisible(before, actor) || isOwnThatDay(actor, before, madeAt),
+      prepare: async (context) => {
+        if (context.spawned) Object.assign(context.spawned, await admitReplacement(context));
       },
-      after: async ({ tx, record, spawned }) => {
+      after: async ({ tx, actor, record, spawned }) => {
         await revise(tx, record);
-        if (spawned) await takeIn(tx, spawned);
+        if (spawned) await takeIn(tx, actor, spawned);
       },
     },
     accept: {

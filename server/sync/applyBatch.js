@@ -45,7 +45,18 @@ const preloadFor = async (tx, changes) => {
 /** Leaf that a suspended collector took before they knew is still the grower's, so it comes in. */
 export const mayDeliver = (actor, { kind, op }) =>
   actor.status === 'active' ||
-  (actor.status === 'suspended' && isBuyer(actor) && kind === 'weighings' && op === 'create');
+  (actor.status === 'suspended' &&
+    isBuyer(actor) &&
+    kind === 'weighings' &&
+    ['create', 'void'].includes(op));
+
+/** So do their corrections of that leaf, but not of any that the office is not going to look at. */
+const mustAwaitReinstating = async (tx, actor, change) => {
+  if (!mayDeliver(actor, change)) return true;
+  if (actor.status === 'active' || change.op === 'create') return false;
+  const weighing = isWellFormed(tx.resources, change) && (await tx.get('weighings', change.id));
+  return !(weighing?.weigherId === actor.id && (weighing.review || weighing.voided));
+};
 
 /** One attempt at a batch, which notes the changes that were not saved. */
 const startAttempt = (userId, delivery) => {
@@ -65,7 +76,7 @@ const startAttempt = (userId, delivery) => {
     perform: async (tx, change, index) => {
       const actor = await loadActor(tx, userId);
       const clockWrong = delivery.clockWrong || change.doubted;
-      if (blockers.holds(change) || !mayDeliver(actor, change)) {
+      if (blockers.holds(change) || (await mustAwaitReinstating(tx, actor, change))) {
         leave(change, index, { state: 'held' });
       } else await performOnce(tx, actor, checkedChange(tx, change), { ...delivery, clockWrong });
     },

@@ -6,7 +6,7 @@ import growers from '../../../domain/records/growers.js';
 import { OFFICE_ROLES, worksAt } from '../../../domain/roles.js';
 import { loadActor, requireActive } from '../../accounts/actor.js';
 import { languageOf } from '../../http/errors.js';
-import { serverId } from '../../ids.js';
+import { digest, serverId } from '../../ids.js';
 import { acceptUploads, uploadedBytes } from '../../spreadsheets/uploads.js';
 import planImport, { withKeys } from './planImport.js';
 import readList from './readList.js';
@@ -14,6 +14,7 @@ import readList from './readList.js';
 const QUERY = { centerId: identifier(), preview: choice(['true', 'false'], { initial: 'false' }) };
 const PROBLEMS_LISTED = 200;
 const GROWERS_SHOWN = 20;
+const ID_LENGTH = 16;
 
 const findCenter = async (reader, actor, centerId) => {
   const center = await reader.get('centers', centerId);
@@ -23,10 +24,25 @@ const findCenter = async (reader, actor, centerId) => {
   return center;
 };
 
-const addGrowers = (tx, actor, center, rows) => {
+/**
+ * A row gets the same id whenever it is imported, so cards and phones' weighings still find its
+ * grower if the list is imported again after a restore. One who has left the factory keeps theirs.
+ */
+const idsFor = async (tx, { factoryId }, rows) => {
+  const ids = rows.map(({ fingerprint }) =>
+    serverId('g', digest(`${factoryId}/${fingerprint}`).slice(0, ID_LENGTH)),
+  );
+  await tx.preload('growers', ids);
+  return Promise.all(
+    ids.map(async (id) => ((await tx.getStored('growers', id)) ? serverId('g') : id)),
+  );
+};
+
+const addGrowers = async (tx, actor, center, rows) => {
+  const ids = await idsFor(tx, center, rows);
   const context = { user: actor, now: tx.now, madeAt: tx.now, refs: { centerId: center } };
-  for (const { values, fingerprint } of rows) {
-    const change = { op: 'create', id: serverId('g') };
+  for (const [index, { values, fingerprint }] of rows.entries()) {
+    const change = { op: 'create', id: ids[index] };
     const fields = { ...values, centerId: center.id };
     const { record } = applyChange(growers, change, fields, undefined, context);
     tx.insert('growers', { ...record, createdBy: actor.id, fingerprint });
@@ -41,7 +57,7 @@ const applyImport = (store, userId, centerId, rows) =>
     const center = await findCenter(tx, actor, centerId);
     const plan = await planImport(tx, actor, rows);
     if (plan.problems.length === 0 && plan.fresh.length > 0) {
-      addGrowers(tx, actor, center, plan.fresh);
+      await addGrowers(tx, actor, center, plan.fresh);
     }
     return plan;
   });

@@ -25,7 +25,8 @@ const refusalsFor = (name, route) => {
   if (['anonymous', 'signedOut'].includes(name)) return ['signed_out'];
   const { status } = callers[name].user;
   if (status === 'active' || route === 'POST /auth/apply') return NOT_YOURS;
-  return [`account_${status}`];
+  // A suspended weigher's queued void is looked at, and stays queued unless it is of their own leaf.
+  return [`account_${status}`, ...(route === 'POST /weighings/:id/void' ? ['held'] : [])];
 };
 
 // These remember that a call was made, and hold nothing of what it asked for.
