@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { TabContext, useDeclared } from '../components/declared';
 import useIsDesktop from '../components/useIsDesktop';
 import { useAccount } from '../redux/hooks';
+import detachesCovered from './detachesCovered';
 import ScreenBoundary from './ScreenBoundary';
 import TabBar from './TabBar';
 import TABS from './tabs';
@@ -31,7 +32,12 @@ const RoleTabs = () => {
   const { screens } = useDeclared();
   const options = { headerShown: false, tabBarPosition: useIsDesktop() ? 'left' : 'bottom' };
   return (
-    <Navigator screenOptions={options} screenLayout={asTab} tabBar={drawBar}>
+    <Navigator
+      detachInactiveScreens={detachesCovered}
+      screenOptions={options}
+      screenLayout={asTab}
+      tabBar={drawBar}
+    >
       {TABS[role]
         .filter((name) => screens[name])
         .map((name) => (

@@ -6,6 +6,7 @@ import { useT } from '../i18n';
 import { useAccount } from '../redux/hooks';
 import theme from '../themes';
 import declarationsFor, { audienceOf } from './declarationsFor';
+import detachesCovered from './detachesCovered';
 import firstScreenOf from './firstScreenOf';
 import linkingFor from './linkingFor';
 import RoleTabs from './RoleTabs';
@@ -51,6 +52,7 @@ const Root = () => {
         <Navigator
           key={account?.id}
           initialRouteName={first}
+          detachInactiveScreens={detachesCovered}
           screenOptions={OPTIONS}
           screenLayout={guarded}
         >
