@@ -12,6 +12,11 @@ const { colors, space } = theme;
 // FlashList would otherwise hold its place and leave a new first row out of sight.
 const SHOW_NEW_ROWS = { disabled: true };
 
+// A phone's default. A browser's is twice that, which doubles the rows drawn at each change.
+const DRAW_AHEAD = 250;
+// Each batch of the first rows costs a layout, and the default is two rows to a batch.
+const FIRST_ROWS = { initialDrawBatchSize: 10 };
+
 const idOf = (record) => record.id;
 
 const inSections = (records, keyOf) => {
@@ -76,6 +81,8 @@ const List = ({
         keyExtractor={(item) => (isSection(item) ? `section ${item.sectionKey}` : keyOf(item))}
         getItemType={(item) => (isSection(item) ? 'section' : 'row')}
         maintainVisibleContentPosition={SHOW_NEW_ROWS}
+        drawDistance={DRAW_AHEAD}
+        overrideProps={FIRST_ROWS}
         {...scrolling}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={<Empty loading={loading} hint={emptyHint} icon={emptyIcon} />}
