@@ -32,7 +32,7 @@ const Row = ({
 }) => {
   const Frame = onPress ? Touchable : View;
   return (
-    <View style={styles.row}>
+    <View style={styles.row} testID='row'>
       <Frame onPress={onPress} style={[styles.frame, !flush && styles.padded]} {...props}>
         {avatar || icon ? <Avatar name={avatar} icon={icon} /> : null}
         <View style={styles.body}>
