@@ -47,17 +47,20 @@ export const referencesOf = (fields, values) =>
     }));
 
 // Copies of one blank share its layout, which makes them far quicker to copy again.
-const blankOf = cachedBy((fields) =>
-  Object.fromEntries([
-    ['id', null],
-    ...entriesOf(fields).map(([name, type]) => [name, initialOf(type)]),
-  ]),
-);
+const layoutOf = cachedBy((fields) => {
+  const initials = entriesOf(fields).map(([name, type]) => [name, initialOf(type)]);
+  const blank = Object.fromEntries([['id', null], ...initials]);
+  return { blank, names: Object.keys(blank) };
+});
 
 /** A record of a kind with every field present: those not given have their initial value. */
 export const withInitials = (fields, values) => {
-  const record = { ...blankOf(fields) };
-  for (const name of Object.keys(record)) record[name] = values[name] ?? record[name];
+  const { blank, names } = layoutOf(fields);
+  const record = { ...blank };
+  for (const name of names) {
+    const value = values[name];
+    if (value !== undefined && value !== null) record[name] = value;
+  }
   return record;
 };
 

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import { count, field, flag } from '../../domain/fields.js';
 import { MAX_BATCH, MAX_PAGE, unpackChanges, USUAL_PAGE } from '../../domain/wire.js';
@@ -25,10 +26,15 @@ const input = {
   changes: field('json', z.array(run, 'bad_request'), { initial: [] }),
 };
 
+// Writers take turns anyway. More at once would only hold more unpacked batches in memory.
+const BATCHES_AT_ONCE = 2;
+
 export default async (app) => {
+  const inTurn = pLimit(BATCHES_AT_ONCE);
   const config = { access: 'account', input, summary: 'Send queued changes and fetch what is new' };
-  app.post('/sync', { config }, (request) => {
-    const changes = unpackChanges(request.input.changes);
-    return exchange(app.store, request.actor, { ...request.input, changes }, request.log);
+  app.post('/sync', { config }, ({ actor, input: asked, log }) => {
+    const answer = () =>
+      exchange(app.store, actor, { ...asked, changes: unpackChanges(asked.changes) }, log);
+    return asked.changes.length > 0 ? inTurn(answer) : answer();
   });
 };
