@@ -9,7 +9,7 @@ export default {
     status: 400,
     en: 'This value cannot be used. Check it and try again.',
     si: 'මෙම අගය භාවිත කළ නොහැක. පරීක්ෂා කර නැවත උත්සාහ කරන්න.',
-    ta: 'இந்தப் பெறுமானத்தைப் பயன்படுத்த முடியாது. சரிபார்த்து மீண்டும் முயலுங்கள்.',
+    ta: 'இதைப் பயன்படுத்த முடியாது. சரிபார்த்து மீண்டும் முயற்சியுங்கள்.',
   },
   invalid_choice: {
     status: 400,
@@ -51,7 +51,7 @@ export default {
     status: 400,
     en: 'Type a whole number.',
     si: 'දශම නැති සංඛ්‍යාවක් ලියන්න.',
-    ta: 'முழு எண்ணை எழுதுங்கள்.',
+    ta: 'தசமம் இல்லாத எண்ணை எழுதுங்கள்.',
   },
   too_many_decimals: {
     status: 400,

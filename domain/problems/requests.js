@@ -9,19 +9,19 @@ export default {
     status: 409,
     en: 'This request was answered before your cancellation arrived, so it was not cancelled.',
     si: 'ඔබ මෙම ඉල්ලීම ඉවත් කරගැනීමට පෙර එයට පිළිතුරු දී ඇති නිසා එය ඉවත් වුණේ නැත.',
-    ta: 'உங்கள் இரத்து வந்துசேர முன்பே இந்தக் கோரிக்கைக்குப் பதிலளிக்கப்பட்டதால், அது இரத்தாகவில்லை.',
+    ta: 'நீங்கள் மீளப்பெற முன்பே இந்தக் கோரிக்கைக்குப் பதிலளிக்கப்பட்டதால், அது மீளப்பெறப்படவில்லை.',
   },
   request_cancelled: {
     status: 409,
     en: 'The grower has already cancelled this request.',
     si: 'වගාකරු දැනටමත් මෙම ඉල්ලීම ඉවත් කරගෙන ඇත.',
-    ta: 'செய்கையாளர் ஏற்கனவே இந்தக் கோரிக்கையை இரத்துச் செய்துவிட்டார்.',
+    ta: 'செய்கையாளர் ஏற்கனவே இந்தக் கோரிக்கையை மீளப்பெற்றுவிட்டார்.',
   },
   request_move_refused: {
     status: 409,
     en: 'You cannot take this step from the request’s present status.',
     si: 'ඉල්ලීම දැන් ඇති තත්ත්වය අනුව ඔබට මෙය කළ නොහැක.',
-    ta: 'கோரிக்கையின் தற்போதைய நிலையில் இந்தப் படியை நீங்கள் எடுக்க முடியாது.',
+    ta: 'கோரிக்கையின் தற்போதைய நிலையில் நீங்கள் இதைச் செய்ய முடியாது.',
   },
   availability_exists: {
     status: 409,
@@ -39,7 +39,7 @@ export default {
     status: 409,
     en: 'You already have a business profile. Change that one.',
     si: 'ඔබට දැනටමත් ව්‍යාපාර විස්තරයක් ඇත. එය වෙනස් කරන්න.',
-    ta: 'உங்களுக்கு ஏற்கனவே வணிக விபரம் உள்ளது. அதை மாற்றுங்கள்.',
+    ta: 'உங்களுக்கு ஏற்கனவே வியாபார விபரம் உள்ளது. அதை மாற்றுங்கள்.',
   },
   rating_too_early: {
     status: 409,

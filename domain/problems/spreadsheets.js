@@ -27,19 +27,19 @@ export default {
     status: 413,
     en: 'This workbook holds too much. Copy just the list into a new one.',
     si: 'මෙම වැඩපොතේ දත්ත වැඩියි. ලැයිස්තුව පමණක් අලුත් වැඩපොතකට පිටපත් කරන්න.',
-    ta: 'இந்தப் பணிப்புத்தகத்தில் தரவு மிக அதிகம். பட்டியலை மட்டும் புதிய ஒன்றுக்கு நகலெடுங்கள்.',
+    ta: 'இந்த Excel கோப்பில் தரவு மிக அதிகம். பட்டியலை மட்டும் புதிய கோப்புக்குப் பிரதி செய்யுங்கள்.',
   },
   workbook_unreadable: {
     status: 400,
     en: 'This is not a readable Excel workbook. Save it again as .xlsx.',
     si: 'මෙය කියවිය හැකි Excel වැඩපොතක් නොවේ. එය නැවත .xlsx ලෙස සුරකින්න.',
-    ta: 'இது வாசிக்கக்கூடிய Excel பணிப்புத்தகம் அல்ல. மீண்டும் .xlsx ஆகச் சேமியுங்கள்.',
+    ta: 'இது வாசிக்கக்கூடிய Excel கோப்பு அல்ல. மீண்டும் .xlsx ஆகச் சேமியுங்கள்.',
   },
   file_not_utf8: {
     status: 400,
     en: 'This file cannot be read as it was saved. In Excel, choose Save As, then “CSV UTF-8” or “Excel Workbook (.xlsx)”, with no password.',
     si: 'මෙම ගොනුව සුරැකි ආකාරයෙන් කියවිය නොහැක. Excel හි “Save As” තෝරා, මුරපදයක් නොමැතිව “CSV UTF-8” හෝ “.xlsx” ලෙස සුරකින්න.',
-    ta: 'இந்தக் கோப்பைச் சேமித்த விதத்தில் வாசிக்க முடியாது. Excel இல் “Save As” தெரிந்து, கடவுச்சொல் இல்லாமல் “CSV UTF-8” அல்லது “.xlsx” ஆகச் சேமியுங்கள்.',
+    ta: 'இந்தக் கோப்பைச் சேமித்த விதத்தில் வாசிக்க முடியாது. Excel இல் “Save As” என்பதைத் தெரிவுசெய்து, கடவுச்சொல் இல்லாமல் “CSV UTF-8” அல்லது “.xlsx” ஆகச் சேமியுங்கள்.',
   },
   file_quote_open: {
     status: 400,
@@ -75,7 +75,7 @@ export default {
     status: 400,
     en: 'Nothing was imported. Rows to correct: %{rows}. The first is row %{row}: %{first}',
     si: 'කිසිවක් ඇතුළත් කළේ නැත. නිවැරදි කළ යුතු පේළි: %{rows}. පළමුවැන්න %{row} පේළියයි: %{first}',
-    ta: 'எதுவும் இறக்குமதி செய்யப்படவில்லை. திருத்த வேண்டிய வரிகள்: %{rows}. முதலாவது வரி %{row}: %{first}',
+    ta: 'எதுவும் பதிவேற்றப்படவில்லை. திருத்த வேண்டிய வரிகள்: %{rows}. அவற்றில் முதலாவது, வரி %{row}: %{first}',
   },
   import_name_missing: {
     status: 400,
@@ -99,7 +99,7 @@ export default {
     status: 400,
     en: 'The spreadsheet turned this into a date or rounded it. Format the column as text and type it again.',
     si: 'Excel මෙය දිනයක් බවට හරවා හෝ වටයා ඇත. තීරුව පෙළ ලෙස සකසා නැවත ලියන්න.',
-    ta: 'விரிதாள் இதைத் திகதியாக மாற்றியுள்ளது அல்லது மட்டந்தட்டியுள்ளது. நிரலை உரையாக அமைத்து மீண்டும் தட்டச்சு செய்யுங்கள்.',
+    ta: 'Excel இதைத் திகதியாக மாற்றியுள்ளது அல்லது மட்டந்தட்டியுள்ளது. நிரலை உரையாக அமைத்து மீண்டும் எழுதுங்கள்.',
   },
   import_extra_cells: {
     status: 400,
@@ -117,7 +117,7 @@ export default {
     status: 400,
     en: 'Row %{row} gives this book number to someone else.',
     si: '%{row} පේළියේ මෙම පොත් අංකය වෙනත් අයෙකුට දී ඇත.',
-    ta: 'வரி %{row} இந்தப் புத்தக இலக்கத்தை வேறொருவருக்குக் கொடுக்கிறது.',
+    ta: 'வரி %{row} இல் இந்தப் புத்தக இலக்கம் வேறொருவருக்கு உள்ளது.',
   },
   import_book_held: {
     status: 409,
