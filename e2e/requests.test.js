@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { today } from '../domain/calendar.js';
+import { PICTURE } from '../server/test/support/inspecting.js';
 import startWorld from './support/startWorld.js';
 
 // Matched whole, as 'Not yet acknowledged' holds the same word.
@@ -24,7 +25,7 @@ test('acceptance check 8: a grower is not offered to cancel an accepted collecti
   await askForCollection(grower);
 
   const collector = await open({ as: 'collector' });
-  await collector.text('common.kgValue', { value: 33 }).click();
+  await collector.showing(collector.t.kg(33)).click();
   await collector.button('requests.moves.accepted').click();
   await collector.button('requests.moves.done').waitFor();
   await collector.allSent();
@@ -113,6 +114,12 @@ test('the collector acknowledges the leaf that a grower says will be ready', asy
   const { open } = await startWorld(t);
   const grower = await open({ as: 'grower' });
   await grower.button('requests.availability.title').click();
+  await grower.button('requests.availability.add').click();
+  await grower.field('requests.availability.kg').fill('5');
+  await grower.button('common.save').click();
+  await grower.showing(grower.t.problem({ code: 'availability_exists' })).waitFor();
+  await grower.button('common.back').click();
+  await grower.button('shared.form.leave').click();
   await grower.text('requests.availability.unseen').click();
   await grower.field('requests.availability.kg').fill('31.5');
   await grower.button('common.save').click();
@@ -129,4 +136,82 @@ test('the collector acknowledges the leaf that a grower says will be ready', asy
   await grower.page.reload();
   await grower.showing(ACKNOWLEDGED).waitFor();
   assert.equal(await grower.text('requests.availability.unseen').count(), 0);
+});
+
+test('those who answer requests find them in their list, whatever the date', async (t) => {
+  const { open } = await startWorld(t);
+  const openList = async (as) => {
+    const phone = await open({ as });
+    await phone.page.getByRole('button', { name: phone.t('requests.title') }).click();
+    return phone.page.getByTestId('screen-Requests');
+  };
+  const services = await openList('provider');
+  await services.getByText('Soil testing').waitFor();
+  await services.getByText('Pruning').waitFor();
+  await (await openList('collector')).getByText('Sunil Perera').waitFor();
+});
+
+test('a subsidy applied for offline arrives with its photos, and the inspector can report on it', async (t) => {
+  const { open } = await startWorld(t);
+  const grower = await open({ as: 'grower' });
+  await grower.allSent();
+  await grower.goOffline();
+  await grower.tab('Requests').click();
+  await grower.button('requests.add').click();
+  await grower.text('requests.purposes.subsidy').click();
+  await grower.field('requests.amountAsked').fill('45,000');
+  const chooser = grower.page.waitForEvent('filechooser');
+  await grower.button('photos.gallery').click();
+  const picture = { name: 'bushes.png', mimeType: 'image/png', buffer: PICTURE };
+  await (await chooser).setFiles([picture, picture]);
+  await grower.button('photos.numbered', { number: 2 }).waitFor();
+  await grower.button('requests.send').click();
+  await grower.showing(grower.t.problem({ code: 'required' })).waitFor();
+  await grower.field('requests.scheme').selectOption('irrigation');
+  await grower.field('requests.land').selectOption({ label: 'Galkanda' });
+  await grower.button('requests.send').click();
+  await grower.text('shared.sync.waiting').waitFor();
+  await grower.goOnline();
+  await grower.allSent();
+
+  const inspector = await open({ as: 'inspector' });
+  await inspector.button('requests.subsidies').click();
+  await inspector.text('requests.schemes.irrigation').click();
+  await inspector.showing(inspector.t.rupees(45_000)).waitFor();
+  const photos = inspector.page.locator('img[src^="data:image/jpeg"]');
+  await photos.nth(1).waitFor({ state: 'attached' });
+  await inspector.button('inspections.write').click();
+  await inspector.field('inspections.findings').waitFor();
+});
+
+test('a refused request is not shown as sent, and is corrected with nothing typed again', async (t) => {
+  const { server, open } = await startWorld(t);
+  const grower = await open({ as: 'grower' });
+  const api = await server.as('grower');
+  const [{ tenure, variety, boundary }] = await api.list('/lands');
+  const { id } = await api.create('/lands', { name: 'Sold', tenure, variety, boundary });
+  await grower.page.reload();
+  await grower.tab('Requests').click();
+  await grower.button('requests.add').click();
+  await grower.text('requests.purposes.collection').click();
+  await grower.field('requests.estimatedKg').fill('33');
+  await grower.field('requests.land').selectOption({ label: 'Sold' });
+  await grower.goOffline();
+  await api.delete(`/lands/${id}`);
+  await grower.button('requests.send').click();
+  await cancelButton(grower).waitFor();
+  await grower.goOnline();
+
+  await grower.showing(grower.t.problem({ code: 'reference_unknown' })).waitFor();
+  assert.equal(await cancelButton(grower).count(), 0);
+  await grower.button('sync.attention.correct').click();
+  await grower.field('requests.land').selectOption({ label: 'Galkanda' });
+  await grower.button('requests.send').click();
+  await cancelButton(grower).waitFor();
+  await grower.allSent();
+  const sent = (await api.list('/requests')).filter(({ payload }) => payload.estimatedKg === 33);
+  assert.deepEqual(
+    sent.map(({ status, landName }) => [status, landName]),
+    [['sent', 'Galkanda']],
+  );
 });

@@ -3,7 +3,7 @@ import { isGrower } from '@tea-grower/domain/roles';
 import Row from '../../components/Row';
 import { useT } from '../../i18n';
 import { useAccount } from '../../redux/hooks';
-import { destinationOf } from './destinations';
+import { destinationOf, wasNeverTaken } from './destinations';
 import KIND_ICONS from './kindIcons';
 import StatusBadge from './StatusBadge';
 
@@ -20,7 +20,7 @@ const RequestRow = ({ request, flush }) => {
       title={isOwn ? subject : growerName}
       subtitle={isOwn || !serviceName ? when : `${serviceName} · ${when}`}
       figure={payload.estimatedKg ? t.kg(payload.estimatedKg) : undefined}
-      badge={<StatusBadge status={status} />}
+      badge={!wasNeverTaken(request) && <StatusBadge status={status} />}
       sync={sync}
       flush={flush}
       onPress={() => navigation.navigate(...destinationOf(request))}

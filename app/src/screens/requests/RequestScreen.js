@@ -12,6 +12,7 @@ import { useT } from '../../i18n';
 import { useAccount, useRecord, useRecords } from '../../redux/hooks';
 import ReportsOn from '../inspections/ReportsOn';
 import RatingSection from '../providers/RatingSection';
+import { destinationOf, wasNeverTaken } from './destinations';
 import RequestMoves from './RequestMoves';
 import StatusBadge from './StatusBadge';
 import Timeline from './Timeline';
@@ -42,15 +43,31 @@ const RequestScreen = ({ navigation, route }) => {
 
   // A refused move did not happen: show the request as it stands, and why.
   const request = records.find((record) => record.id === id) ?? listed;
+  const isRefused = wasNeverTaken(listed);
   const isOwn = isGrower(account);
   const { kind, growerId, targetId, payload } = request;
   return (
     <Screen title={t(`requests.kinds.${kind}`)}>
-      <StatusBadge status={request.status} />
+      {!isRefused && <StatusBadge status={request.status} />}
       <SyncMark sync={listed.sync} />
       <SummaryCard lines={linesOf(t, request, isOwn)} />
       {payload.photoUrls && <PhotoStrip urls={payload.photoUrls} />}
-      <RequestMoves request={request} />
+      {isRefused ? (
+        <Button
+          label={t('sync.attention.correct')}
+          onPress={() => navigation.replace(...destinationOf(listed))}
+        />
+      ) : (
+        <RequestMoves request={request} />
+      )}
+      {account.role === 'inspector' && isOpenRequest(request) && (
+        <Button
+          variant='outlined'
+          icon='file-sign'
+          label={t('inspections.write')}
+          onPress={() => navigation.navigate('InspectionForm', { taskType: 'subsidy', id })}
+        />
+      )}
       {isBuyer(account) && isOpenRequest(request) && (
         <Button
           variant='outlined'
@@ -76,7 +93,7 @@ const RequestScreen = ({ navigation, route }) => {
       <RatingSection request={request} />
       <ReportsOn refId={id} />
       {isLocated(request) && <MapView markers={[{ id, lat: request.lat, lng: request.lng }]} />}
-      <Timeline steps={request.timeline} />
+      {!isRefused && <Timeline steps={request.timeline} />}
     </Screen>
   );
 };

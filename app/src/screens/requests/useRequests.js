@@ -12,19 +12,23 @@ export const monthsAround = (back, ahead) =>
 const soonestFirst = (list) =>
   list.sort((a, b) => (requests.shelf(a) < requests.shelf(b) ? -1 : 1));
 
-/** Open requests, soonest first, then finished ones: a grower's of the last year, or a buyer's of today. */
+/**
+ * Open requests, soonest first, then finished ones. Finished collections are history: a grower gets
+ * the last year's, and a buyer today's.
+ */
 export const useRequests = () => {
-  const { listed, loading } = useRecords(
+  const { listed: atHand } = useRecords('requests');
+  const { listed: recent, loading } = useRecords(
     'requests',
     isGrower(useAccount()) ? monthsAround(12, 3) : today(),
   );
-  const ordered = useMemo(
-    () => [
-      ...soonestFirst(listed.filter(isOpenRequest)),
-      ...soonestFirst(listed.filter((request) => !isOpenRequest(request))).reverse(),
-    ],
-    [listed],
-  );
+  const ordered = useMemo(() => {
+    const all = [...new Map([...atHand, ...recent].map((one) => [one.id, one])).values()];
+    return [
+      ...soonestFirst(all.filter(isOpenRequest)),
+      ...soonestFirst(all.filter((request) => !isOpenRequest(request))).reverse(),
+    ];
+  }, [atHand, recent]);
   return { requests: ordered, loading };
 };
 
