@@ -1,33 +1,28 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
-import RecordPicker from '../../components/RecordPicker';
 import SyncMark from '../../components/SyncMark';
-import usePress from '../../components/usePress';
 import { useT } from '../../i18n';
-import { sortByName } from '../../i18n/names';
 import RouteMap from './RouteMap';
 import StopList from './StopList';
 import StopMenu from './StopMenu';
+import StopPicker from './StopPicker';
 import { useRoutePlan } from './useRoutePlan';
 import useWeighedIds from './useWeighedIds';
 
 const NEXT_STATUS = { unsaved: 'planned', planned: 'running', running: 'done', done: 'running' };
 
-const bookOf = (grower) => grower.leafBookNo;
-
 /** One route, as its stops under `header`, or as its map. */
-const RoutePlan = ({ date, center, collectorId, view, header, onOpen }) => {
+const RoutePlan = ({ date, center, carrier, view, header, onOpen }) => {
   const t = useT();
-  const plan = useRoutePlan({ date, center, collectorId });
+  const plan = useRoutePlan({ date, center, collectorId: carrier?.id ?? null });
   const weighedIds = useWeighedIds(date);
   const [adding, setAdding] = useState(false);
   const [menuStop, setMenuStop] = useState(null);
-  const { route, stops, members } = plan;
-  const [add] = usePress(async (grower) => {
-    await plan.add(grower);
-    setAdding(false);
-  });
-  if (view === 'map') return <RouteMap center={center} stops={stops} onOpen={onOpen} />;
+  const { route, start, stops } = plan;
+  if (view === 'map') {
+    const caption = [t.day(date), center.name, carrier?.name].filter(Boolean).join(' · ');
+    return <RouteMap {...{ caption, start, stops, onOpen }} />;
+  }
 
   const status = route?.status ?? 'unsaved';
   return (
@@ -63,15 +58,7 @@ const RoutePlan = ({ date, center, collectorId, view, header, onOpen }) => {
         }
       />
       {menuStop && <StopMenu stop={menuStop} plan={plan} onClose={() => setMenuStop(null)} />}
-      {adding && (
-        <RecordPicker
-          title={t('routes.addStop')}
-          records={sortByName([...members.values()])}
-          subtitleOf={bookOf}
-          onPick={add}
-          onClose={() => setAdding(false)}
-        />
-      )}
+      {adding && <StopPicker plan={plan} onClose={() => setAdding(false)} />}
     </>
   );
 };

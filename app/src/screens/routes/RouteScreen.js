@@ -1,5 +1,6 @@
 import { today } from '@tea-grower/domain/calendar';
-import { useState } from 'react';
+import { carriersOf } from '@tea-grower/domain/routePlan';
+import { useMemo, useState } from 'react';
 import Chips from '../../components/Chips';
 import { useGoHome } from '../../components/declared';
 import Empty from '../../components/Empty';
@@ -10,15 +11,10 @@ import { useT } from '../../i18n';
 import { sortByName } from '../../i18n/names';
 import { useAccount, useRecords } from '../../redux/hooks';
 import ScanToWeigh from '../requests/ScanToWeigh';
+import RouteChoice from './RouteChoice';
 import RoutePlan from './RoutePlan';
 
 const VIEWS = ['stops', 'map'];
-
-/** Chips for a choice, once there is more than one thing to choose. */
-const Choice = ({ records, ...props }) =>
-  records.length > 1 && (
-    <Chips options={records.map(({ id, name }) => ({ value: id, label: name }))} {...props} />
-  );
 
 const RouteScreen = ({ navigation, route }) => {
   const t = useT();
@@ -30,12 +26,10 @@ const RouteScreen = ({ navigation, route }) => {
   const [collectorId, setCollectorId] = useState(route.params?.collectorId);
   const [view, setView] = useState(VIEWS[0]);
 
-  const centers = sortByName(records);
+  const centers = useMemo(() => sortByName(records), [records]);
   const center = centers.find(({ id }) => id === centerId) ?? centers[0];
-  const collectors = (center?.contacts ?? []).filter(({ id }) =>
-    account.role === 'collector' ? id === account.id : center.collectorIds.includes(id),
-  );
-  const collector = collectors.find(({ id }) => id === collectorId) ?? collectors[0];
+  const carriers = center ? carriersOf(center, account) : [];
+  const carrier = carriers.find(({ id }) => id === collectorId) ?? carriers[0];
 
   return (
     <Screen
@@ -59,23 +53,22 @@ const RouteScreen = ({ navigation, route }) => {
     >
       {center ? (
         <RoutePlan
-          {...{ date, center, view }}
-          collectorId={collector?.id ?? null}
+          {...{ date, center, carrier, view }}
           onOpen={({ id }) => navigation.navigate('Weigh', { growerId: id })}
           header={
             <>
               <PeriodStepper future value={date} onChange={setDate} />
-              <Choice
+              <RouteChoice
                 label={t('routes.center')}
                 records={centers}
-                value={center.id}
-                onChange={setCenterId}
+                chosen={center}
+                onChoose={setCenterId}
               />
-              <Choice
+              <RouteChoice
                 label={t.role('collector')}
-                records={collectors}
-                value={collector?.id}
-                onChange={setCollectorId}
+                records={carriers}
+                chosen={carrier}
+                onChoose={setCollectorId}
               />
             </>
           }

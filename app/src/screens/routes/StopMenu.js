@@ -21,8 +21,7 @@ const StopMenu = ({ stop, plan, onClose }) => {
           onPress={closing(() => plan.move(stop.id, place))}
         />
       ))}
-      {/* A grower who expects the collector stays until their request is declined. */}
-      {!stop.kg && (
+      {stop.isRemovable && (
         <Button
           variant='danger'
           label={t('routes.removeStop')}

@@ -6,5 +6,10 @@ export default {
   screens: { Route: { component: RouteScreen, who: BUYER_ROLES } },
   tiles: [{ screen: 'Route', label: 'routes.title', icon: 'map-marker-path', order: 14 }],
   sections: [{ slot: 'body', component: TodaysRoute, who: ['collector', 'dealer'], order: 55 }],
-  corrects: { routes: ({ date, centerId }) => ['Route', { date, centerId }] },
+  corrects: {
+    routes: ({ date, centerId, collectorId }) => [
+      'Route',
+      { date, centerId, ...(collectorId && { collectorId }) },
+    ],
+  },
 };

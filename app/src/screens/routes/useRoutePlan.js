@@ -1,18 +1,9 @@
-import { expectedStops, orderStops } from '@tea-grower/domain/routeOrder';
+import { orderStops } from '@tea-grower/domain/routeOrder';
+import { planOf } from '@tea-grower/domain/routePlan';
 import { useMemo } from 'react';
 import { useChanges, useRecords } from '../../redux/hooks';
-import { latestPosition } from '../../services/location';
-
-/** The route of a centre's collector. One planned for no one in particular is everyone's. */
-const findRoute = (routes, centerId, collectorId) => {
-  const atCenter = routes.filter((route) => route.centerId === centerId);
-  return (
-    atCenter.find((route) => route.collectorId === collectorId) ??
-    atCenter.find((route) => !route.collectorId)
-  );
-};
-
-const startOf = (center) => (center.lat === null ? latestPosition() : center);
+import useDayRecords from './useDayRecords';
+import useRouteStart from './useRouteStart';
 
 /**
  * A day's stops at a centre, and the ways to change them, each of which saves the route. Growers
@@ -20,12 +11,10 @@ const startOf = (center) => (center.lat === null ? latestPosition() : center);
  */
 export const useRoutePlan = ({ date, center, collectorId }) => {
   const changes = useChanges();
-  const { records: routes, listed, loading } = useRecords('routes', date);
-  const { records: requests } = useRecords('requests', date);
-  const { records: notices } = useRecords('availability', date);
+  const dayRecords = useDayRecords(date);
   const { records: growers } = useRecords('growers');
+  const start = useRouteStart(center);
   const centerId = center.id;
-  const route = findRoute(listed, centerId, collectorId);
 
   const members = useMemo(
     () =>
@@ -37,31 +26,34 @@ export const useRoutePlan = ({ date, center, collectorId }) => {
     [growers, centerId],
   );
 
-  const stops = useMemo(() => {
-    const expected = expectedStops({ date, centerId }, requests, notices);
-    const planned = new Set(
-      [route, ...routes].flatMap((one) => (one?.centerId === centerId ? one.stopIds : [])),
-    );
-    const unplanned = [...expected.values()].filter(({ id }) => !planned.has(id));
-    const saved = (route?.stopIds ?? []).map((id) => expected.get(id) ?? { id });
-    return [...saved, ...orderStops(startOf(center), unplanned)]
-      .filter(({ id }) => members.has(id))
-      .map((stop) => ({ ...stop, grower: members.get(stop.id) }));
-  }, [date, center, centerId, requests, notices, route, routes, members]);
+  const { route, twins, saved, unplanned } = useMemo(
+    () => planOf({ date, center, collectorId }, dayRecords),
+    [date, center, collectorId, dayRecords],
+  );
 
-  const save = (ordered, fields) => {
+  const stops = useMemo(
+    () =>
+      [...saved, ...orderStops(start, unplanned)]
+        .filter(({ id }) => members.has(id))
+        .map((stop) => ({ ...stop, grower: members.get(stop.id) })),
+    [saved, unplanned, start, members],
+  );
+
+  const save = async (ordered, fields) => {
     const values = { stopIds: ordered.map(({ id }) => id), ...fields };
-    return route
+    await (route
       ? changes.update('routes', route.id, values)
-      : changes.create('routes', { date, centerId, collectorId, ...values });
+      : changes.create('routes', { date, centerId, collectorId, ...values }));
+    for (const { id } of twins) await changes.remove('routes', id);
   };
   const without = (id) => stops.filter((stop) => stop.id !== id);
 
   return {
     route,
+    start,
     stops,
     members,
-    loading,
+    loading: dayRecords.loading,
     setStatus: (status) => save(stops, { status }),
     add: (grower) => save([...stops, grower]),
     remove: (id) => save(without(id)),
@@ -70,6 +62,6 @@ export const useRoutePlan = ({ date, center, collectorId }) => {
       const at = Math.max(place, 0);
       return save([...others.slice(0, at), { id }, ...others.slice(at)]);
     },
-    orderByDistance: () => save(orderStops(startOf(center), stops)),
+    orderByDistance: () => save(orderStops(start, stops)),
   };
 };
