@@ -13,7 +13,9 @@ export default ({ uid, text, unread }, growerIndex) => {
   const code = readCode(text ?? '');
   if (code.type === 'bag') return { bagId: code.id };
   const holder = uid && growerIndex.byUid(uid);
-  if (holder) return { grower: holder };
+  // A tag that names someone else was issued anew, and this phone has not heard yet.
+  const isReissued = code.id && growerIndex.byId(code.id) !== holder;
+  if (holder && !isReissued) return { grower: holder };
   if (unread) return refuse('tag_not_read');
   if (code.type === 'newer') return refuse('code_newer');
   if (code.type === 'foreign') {

@@ -1,5 +1,6 @@
 import { stepsByBag } from './bagSteps.js';
 import { minus, sumOf } from './decimal.js';
+import { countsAsLeaf } from './records/weighings.js';
 import { weightSteps } from './weight.js';
 
 // Field and gate are compared without the bags and before any deduction: that is the leaf as it
@@ -16,6 +17,22 @@ const unscannedFills = (weighings) =>
       .filter(({ type }, index) => type === 'fill' && steps[index + 1]?.type !== 'check')
       .map((step) => ({ ...step, bagId })),
   );
+
+/**
+ * A day's direct deliveries whose grower was weighed in the field too, as { direct, fieldKg }.
+ * The clerk cannot be asked about a field weighing that is still on a collector's phone.
+ */
+export const deliveredBothWays = (dayWeighings) => {
+  const counted = dayWeighings.filter(countsAsLeaf);
+  const fieldKgOf = new Map();
+  for (const { growerId, stage, netKg } of counted) {
+    if (stage === 'farm_gate')
+      fieldKgOf.set(growerId, sumOf([fieldKgOf.get(growerId) ?? 0, netKg]));
+  }
+  return counted
+    .filter(({ stage, growerId }) => stage === 'factory_gate' && fieldKgOf.has(growerId))
+    .map((direct) => ({ direct, fieldKg: fieldKgOf.get(direct.growerId) }));
+};
 
 /** One day's weighings as each collector's lorry: what the field sent, and what the gate received. */
 export default (dayWeighings) => {

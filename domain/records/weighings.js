@@ -72,7 +72,8 @@ export default {
   fields: {
     growerId: ref('growers', { optional: true, unseen: true }),
     centerId: ref('centers', { optional: true, unseen: true }),
-    // Whose lorry a check is of. In any other weighing, whoever weighed.
+    // Whose lorry a check is of. In any other weighing, whoever took the leaf, though the office
+    // may have corrected it.
     collectorId: ref('users', { optional: true, unseen: true }),
     at: instant({ optional: true }),
     stage: choice(['farm_gate', 'factory_gate'], { optional: true }),

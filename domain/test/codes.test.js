@@ -92,7 +92,11 @@ test('a scan is a grower, a bag, or a problem that says what was scanned', () =>
   const uid = '0411223344';
   assert.deepEqual(identify({ text: growerCode('old-id') }), { grower: nimal });
   assert.deepEqual(identify({ uid: '04A23B1C', text: null, unread: true }), { grower: nimal });
-  assert.deepEqual(identify({ uid: '04A23B1C', text: growerTagCode(selvi.id) }), { grower: nimal });
+  assert.deepEqual(identify({ uid: '04A23B1C', text: growerTagCode(selvi.id) }), {
+    grower: selvi,
+    staleTag: true,
+  });
+  assert.deepEqual(identify({ uid: '04A23B1C', text: growerTagCode('old-id') }), { grower: nimal });
   assert.deepEqual(identify({ uid, text: growerTagCode(nimal.id) }), {
     grower: nimal,
     staleTag: true,

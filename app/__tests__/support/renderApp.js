@@ -13,6 +13,7 @@ export default async (server, { as, language = 'en' } = {}) => {
   const phone = {
     t,
     find: (key, values) => screen.findByText(t(key, values)),
+    problem: (code, params) => screen.findByText(t.problem({ code, params })),
     press: async (key, values) =>
       fireEvent.press(await screen.findByRole('button', { name: t(key, values) })),
     type: async (key, text) => fireEvent.changeText(await screen.findByLabelText(t(key)), text),

@@ -1,18 +1,17 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { bagCode, growerCode, growerTagCode } from '@tea-grower/domain/codes';
 import { bagName } from '@tea-grower/domain/records/bags';
 import { Share, Vibration } from 'react-native';
+import { keys, named, newGrowerOf, newUid, openGate, save, touch } from '../support/atScale';
 import { camera } from '../support/native/camera';
 import { location } from '../support/native/location';
 import { network } from '../support/native/network';
 import { makeTag, nfc } from '../support/native/nfc';
 import { storage } from '../support/native/storage';
-import renderApp from '../support/renderApp';
 import startServer from '../support/startServer';
 
 let server;
 let dealer;
-let made = 0;
 
 beforeAll(async () => {
   server = await startServer();
@@ -21,46 +20,12 @@ beforeAll(async () => {
 
 afterEach(() => jest.clearAllMocks());
 
-const newUid = () => {
-  made += 1;
-  return `04AB0000${String(made).padStart(6, '0')}`;
-};
-
-/** A grower with no history, and the tag that was issued to them. */
-const newGrower = async () => {
-  const nfcTagUid = newUid();
-  const fields = { name: `Grower ${made}`, leafBookNo: `90${made}`, nfcTagUid };
-  const grower = await dealer.create('/growers', { ...fields, centerId: dealer.user.centerIds[0] });
-  return { ...grower, tag: makeTag({ id: nfcTagUid, text: growerTagCode(grower.id) }) };
-};
-
-const openGate = async (options) => {
-  const phone = await renderApp(server, { as: 'collector', ...options });
-  await within(await screen.findByTestId('today-kg')).findByText(/\d\.\d/);
-  await phone.press('weighing.weigh');
-  await screen.findByTestId('scan-panel');
-  return {
-    ...phone,
-    problem: (code, params) => screen.findByText(phone.t.problem({ code, params })),
-  };
-};
-
-const touch = async (tag) => {
-  await waitFor(() => expect(nfc.isListening()).toBe(true));
-  nfc.touch(tag);
-};
-
-const named = (name) => screen.findByRole('heading', { name });
-const keys = (typed) =>
-  [...typed].forEach((key) => fireEvent.press(screen.getByTestId(`key-${key}`)));
-const save = () => fireEvent.press(screen.getByTestId('save-weighing'));
-
 test('the main job: a tag, a weight and a receipt with no signal, then one verified entry', async () => {
   const owner = await server.as('grower');
   const { cursor } = await owner.changes('/leaf-entries');
   const tag = makeTag({ id: newUid(), text: growerTagCode(owner.user.growerId) });
   const grower = await dealer.put(`/growers/${owner.user.growerId}`, { nfcTagUid: tag.id });
-  const phone = await openGate({ language: 'si' });
+  const phone = await openGate(server, { language: 'si' });
   network.setOnline(false);
 
   await touch(tag);
@@ -89,8 +54,8 @@ test('the main job: a tag, a weight and a receipt with no signal, then one verif
 });
 
 test('acceptance check 4: the same tag twice within a second loads the grower once, with no error', async () => {
-  const { name, tag } = await newGrower();
-  const phone = await openGate();
+  const { name, tag } = await newGrowerOf(dealer);
+  const phone = await openGate(server);
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   await touch(tag);
   await named(name);
@@ -110,8 +75,8 @@ test('acceptance check 4: the same tag twice within a second loads the grower on
 });
 
 test('blank, foreign, unknown, unreadable and replaced tags are each explained', async () => {
-  const grower = await newGrower();
-  const phone = await openGate({ language: 'ta' });
+  const grower = await newGrowerOf(dealer);
+  const phone = await openGate(server, { language: 'ta' });
   const cases = {
     tag_blank: {},
     tag_foreign: { text: 'Hotel room 12' },
@@ -131,8 +96,8 @@ test('blank, foreign, unknown, unreadable and replaced tags are each explained',
 });
 
 test('the radio and the GPS stop when the screen is left, and a draft outlives the app', async () => {
-  const [first, second] = [await newGrower(), await newGrower()];
-  const phone = await openGate();
+  const [first, second] = [await newGrowerOf(dealer), await newGrowerOf(dealer)];
+  const phone = await openGate(server);
   await touch(first.tag);
   await named(first.name);
   keys('18+');
@@ -149,8 +114,8 @@ test('the radio and the GPS stop when the screen is left, and a draft outlives t
 });
 
 test('a phone that is full says so, and keeps the weighing on the screen', async () => {
-  const { name, tag } = await newGrower();
-  const phone = await openGate();
+  const { name, tag } = await newGrowerOf(dealer);
+  const phone = await openGate(server);
   await touch(tag);
   await named(name);
   storage.setFull(true);
@@ -164,9 +129,9 @@ test('a phone that is full says so, and keeps the weighing on the screen', async
 });
 
 test('with NFC off the settings are offered, and a code in view of the camera counts once', async () => {
-  const { id, name } = await newGrower();
+  const { id, name } = await newGrowerOf(dealer);
   nfc.setEnabled(false);
-  const phone = await openGate();
+  const phone = await openGate(server);
   await phone.press('scanning.turnOn');
   await waitFor(() => expect(nfc.settingsOpened()).toBe(true));
 
@@ -186,10 +151,10 @@ test('with NFC off the settings are offered, and a code in view of the camera co
 });
 
 test('with no NFC and the camera refused, a book number finds the grower', async () => {
-  const { name, leafBookNo } = await newGrower();
+  const { name, leafBookNo } = await newGrowerOf(dealer);
   nfc.remove();
   camera.setPermission('denied');
-  const phone = await openGate();
+  const phone = await openGate(server);
   await phone.find('scanning.camera.denied');
   await phone.type('scanning.search', leafBookNo);
   fireEvent(screen.getByTestId('grower-search'), 'submitEditing', {

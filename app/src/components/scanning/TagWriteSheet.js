@@ -19,9 +19,11 @@ const WAITING = { step: 'waiting' };
 /** What writing `text` to this tag would undo, as a sentence; nothing if the tag is free. */
 const objectionTo = (tag, text, growerIndex, t) => {
   const { grower, bagId } = identifyScan(tag, growerIndex);
-  const ownerId = grower?.id ?? bagId;
-  if (ownerId === readCode(text).id) return null;
-  if (grower) return t('scanning.write.heldByGrower', { name: grower.name });
+  const { id } = readCode(text);
+  const holders = bagId ? [] : [grower, growerIndex.byUid(tag.uid)];
+  const other = holders.find((holder) => holder && holder.id !== id);
+  if (other) return t('scanning.write.heldByGrower', { name: other.name });
+  if ((grower?.id ?? bagId) === id) return null;
   if (bagId) return t('scanning.write.heldByBag');
   return tag.text === null ? null : t('scanning.write.inUse');
 };

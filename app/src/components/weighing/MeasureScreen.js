@@ -45,8 +45,9 @@ const NetLine = ({ steps }) => {
 
 /**
  * The whole screen for entering a weight. `typed` is a form as in domain/typedMeasure.js, and
- * `onSave` gets the checked measure, once at a time. `notice` stands above the fields, `beside`
- * next to the grades, and `children` below. `graded={false}` leaves the grade out.
+ * `onSave` gets the checked measure, once at a time, unless `isSure(measure)` resolves with false.
+ * `notice` stands above the fields, `beside` next to the grades, and `children` below.
+ * `graded={false}` leaves the grade out.
  */
 const MeasureScreen = ({
   title,

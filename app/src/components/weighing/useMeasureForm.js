@@ -1,3 +1,5 @@
+import Problem from '@tea-grower/domain/Problem';
+import { sameValue } from '@tea-grower/domain/sameValue';
 import { readTypedMeasure } from '@tea-grower/domain/typedMeasure';
 import { useCallback, useRef, useState } from 'react';
 import { buzzWarning } from '../../services/buzz';
@@ -14,10 +16,11 @@ const afterKey = (text, key) => {
 };
 
 /** Routes the keypad to the active field, and holds back problems until the first try at saving. */
-export default ({ typed, onChange, onSave }) => {
+export default ({ typed, onChange, isSure = () => true, onSave }) => {
   const [active, setActive] = useState('grossKg');
   const [hasTried, setHasTried] = useState(false);
   const inputs = useRef({});
+  const latest = useRef(null);
   // The first key in a remembered field replaces its value.
   const isFresh = useRef(false);
   const { measure, steps, problems } = readTypedMeasure(typed);
@@ -43,8 +46,15 @@ export default ({ typed, onChange, onSave }) => {
     change(name, afterKey(isFresh.current ? '' : typed[name], key));
   };
 
+  const saveIfSure = async () => {
+    if (!(await isSure(measure))) return;
+    // Tags are still heard behind a question, and one more bag may be another net weight.
+    if (!sameValue(latest.current.bagIds, typed.bagIds)) throw new Problem('bag_added');
+    await onSave(measure);
+  };
+
   const submit = () => {
-    if (measure) return onSave(measure);
+    if (measure) return saveIfSure();
     setHasTried(true);
     buzzWarning();
     const wrong = Object.keys(problems).find((name) => inputs.current[name]);
@@ -54,8 +64,7 @@ export default ({ typed, onChange, onSave }) => {
   const [save] = usePress(submit, { showsBusy: false });
 
   // Stable handlers spare the keypad a render at each key.
-  const latest = useRef(null);
-  latest.current = { pressKey, save };
+  latest.current = { pressKey, save, bagIds: typed.bagIds };
 
   return {
     steps,

@@ -10,6 +10,7 @@ import { useT } from '../../i18n';
 import { sortByName } from '../../i18n/names';
 import { useAccount, useRecords } from '../../redux/hooks';
 import useToday from '../weighing/useToday';
+import BothWaysNotices from './BothWaysNotices';
 import CheckButton from './CheckButton';
 import LorryCard from './LorryCard';
 import useBags from './useBags';
@@ -54,6 +55,7 @@ const FactoryGateScreen = ({ navigation, route }) => {
                 value={t.kg(direct.netKg)}
               />
             )}
+            {isClerk && <BothWaysNotices weighings={weighings} />}
             {lorries.length > 0 && (
               <Text variant='small' color='muted'>
                 {t('bags.gate.basis')}

@@ -17,7 +17,7 @@ const SEARCH = { textsOf: (user) => user.name };
 
 const Check = ({ collector, navigation }) => {
   const t = useT();
-  const { typed, isBegun, problem, change, save, clear } = useLorryCheck(collector, () => {
+  const { typed, isBegun, problem, change, isSure, save, clear } = useLorryCheck(collector, () => {
     toast(t('common.saved'));
     navigation.popTo('FactoryGate', { day: undefined });
   });
@@ -42,6 +42,7 @@ const Check = ({ collector, navigation }) => {
       }
       typed={typed}
       onChange={change}
+      isSure={isSure}
       onSave={save}
     />
   );

@@ -25,6 +25,8 @@ export default (collector, onSaved) => {
   const { draft, keep, clear } = useDraft(draftName);
   const [own, setOwn] = useState(null);
   const isSaving = useRef(false);
+  // A second tap while the screen is leaving saves the same check, not another.
+  const [checkId] = useState(changes.newId);
   const { records: weighings } = useRecords('weighings', recentPeriods(today));
 
   // The collector's own tare, so that both scales take the same off for the same bags.
@@ -57,11 +59,10 @@ export default (collector, onSaved) => {
   };
 
   const save = async (measure) => {
-    if (!(await isSure(measure))) return;
     const check = { ...measure, check: true, stage: 'factory_gate', collectorId: collector.id };
     isSaving.current = true;
     try {
-      await changes.create('weighings', check, { draft: draftName });
+      await changes.create('weighings', { ...check, id: checkId }, { draft: draftName });
       buzz();
       onSaved();
     } finally {
@@ -70,5 +71,5 @@ export default (collector, onSaved) => {
   };
 
   const isBegun = Boolean(edits.grossKg || edits.bagIds?.length);
-  return { typed, isBegun, problem, change, save, clear };
+  return { typed, isBegun, problem, change, isSure, save, clear };
 };

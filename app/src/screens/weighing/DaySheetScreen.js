@@ -45,11 +45,11 @@ const DaySheetScreen = ({ navigation }) => {
   const { records, listed, loading } = useRecords('weighings', day);
 
   const { rows, totals, hasOthers } = useMemo(() => {
-    const isShown = ({ check, weigherId }) => !check && (!onlyMine || weigherId === userId);
+    const isShown = ({ check, collectorId }) => !check && (!onlyMine || collectorId === userId);
     return {
       rows: listed.filter(isShown).sort(newestFirst),
       totals: totalsOf(records.filter(isShown)),
-      hasOthers: listed.some(({ check, weigherId }) => !check && weigherId !== userId),
+      hasOthers: listed.some(({ check, collectorId }) => !check && collectorId !== userId),
     };
   }, [records, listed, onlyMine, userId]);
 

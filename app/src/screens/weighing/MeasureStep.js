@@ -5,8 +5,9 @@ import CancelButton from './CancelButton';
 import LinkedBags from './LinkedBags';
 import { isBegun } from './useEntry';
 
-const MeasureStep = ({ round: { entry, isResumed, typed, scanner, change, save, cancel } }) => {
+const MeasureStep = ({ round }) => {
   const t = useT();
+  const { entry, isResumed, typed, scanner, change, isSure, save, cancel } = round;
   const { name, leafBookNo } = entry.grower;
 
   return (
@@ -31,6 +32,7 @@ const MeasureStep = ({ round: { entry, isResumed, typed, scanner, change, save, 
         scanner.clearProblem();
         change(next);
       }}
+      isSure={isSure}
       onSave={save}
     />
   );

@@ -29,11 +29,13 @@ const Remedies = ({ weighing }) => {
   const account = useAccount();
   const navigation = useNavigation();
   const params = paramsOf(weighing);
+  // The other of a pair may be in another grower's book.
+  const { listed } = useRecords('weighings', params.day);
   const canVoid = !weighing.voided && mayVoid(account, weighing, new Date().toISOString());
   return (
     <>
       {Object.entries(LINKS)
-        .filter(([field]) => weighing[field])
+        .filter(([field]) => weighing[field] && listed.some(({ id }) => id === weighing[field]))
         .map(([field, words]) => (
           <Button
             key={field}

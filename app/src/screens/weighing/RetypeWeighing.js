@@ -1,5 +1,7 @@
+import { dayOf } from '@tea-grower/domain/calendar';
 import { sameValue } from '@tea-grower/domain/sameValue';
 import { typedMeasureOf, withBag } from '@tea-grower/domain/typedMeasure';
+import { deliveriesOf, doubtsAbout, recentPeriods } from '@tea-grower/domain/weighingHabits';
 import { useRef, useState } from 'react';
 import useLeaveGuard from '../../components/form/useLeaveGuard';
 import IconButton from '../../components/IconButton';
@@ -8,6 +10,8 @@ import ScanSheet from '../../components/scanning/ScanSheet';
 import useScanner from '../../components/scanning/useScanner';
 import MeasureScreen from '../../components/weighing/MeasureScreen';
 import { useT } from '../../i18n';
+import { useRecords } from '../../redux/hooks';
+import confirmDoubts from './confirmDoubts';
 import LinkedBags from './LinkedBags';
 import { nameOf } from './wordReceipt';
 
@@ -24,6 +28,17 @@ const RetypeWeighing = ({ weighing, subtitle, notice, asksGrower = false, onSave
   });
   useLeaveGuard(Boolean(grower) || !sameValue(typed, typedMeasureOf(weighing)), isSaving);
 
+  const { records: history } = useRecords('weighings', recentPeriods(dayOf(weighing.at)));
+  const name = grower?.name ?? nameOf(weighing, t);
+
+  const isSure = (measure) => {
+    if (weighing.check) return true;
+    const others = history.filter(({ id }) => id !== weighing.id);
+    const deliveries = deliveriesOf(grower ?? { id: weighing.growerId, formerIds: [] }, others);
+    const doubts = doubtsAbout({ ...weighing, ...measure }, deliveries);
+    return confirmDoubts(doubts, { name, ...measure }, t);
+  };
+
   const save = async (measure) => {
     isSaving.current = true;
     try {
@@ -35,7 +50,7 @@ const RetypeWeighing = ({ weighing, subtitle, notice, asksGrower = false, onSave
 
   return (
     <MeasureScreen
-      title={grower?.name ?? nameOf(weighing, t)}
+      title={name}
       subtitle={subtitle}
       graded={!weighing.check}
       actions={
@@ -51,6 +66,7 @@ const RetypeWeighing = ({ weighing, subtitle, notice, asksGrower = false, onSave
       beside={<LinkedBags typed={typed} onChange={setTyped} />}
       typed={typed}
       onChange={setTyped}
+      isSure={isSure}
       onSave={save}
     >
       {children}

@@ -13,7 +13,7 @@ const TodayFigure = () => {
   const { records, loading } = useRecords('weighings', useToday());
   const count = useRecords('weighings').records.filter(({ sync }) => sync).length;
   const totals = useMemo(
-    () => totalsOf(records.filter(({ weigherId }) => role !== 'collector' || weigherId === userId)),
+    () => totalsOf(records.filter((one) => role !== 'collector' || one.collectorId === userId)),
     [records, role, userId],
   );
   return (

@@ -51,34 +51,41 @@ export default (askedGrowerId) => {
   // A key pressed during the write would bring the saved weighing back as a draft.
   const change = (next) => isSaving.current || edit(typed, next);
 
+  const linkBag = (bagId) =>
+    isSaving.current ? new Problem('bag_not_grower') : change(withBag(typed, bagId));
+
   const scanner = useScanner({
     enabled: !loading,
-    onBag: entry && ((bagId) => change(withBag(typed, bagId))),
+    onBag: entry && linkBag,
     onGrower: (scanned) => {
       if (scanned.id === grower?.id) return undefined;
       return isBegun(entry) ? new Problem('finish_first', { name: scanned.name }) : begin(scanned);
     },
   });
 
-  const save = async (measure) => {
-    const weighing = {
-      ...measure,
-      id,
-      growerId: grower.id,
-      centerId: grower.centerId,
-      stage: stageOf(account),
-      at: new Date().toISOString(),
-      ...latestPosition(),
-    };
+  const weighingOf = (measure) => ({
+    ...measure,
+    id,
+    growerId: grower.id,
+    centerId: grower.centerId,
+    stage: stageOf(account),
+    at: new Date().toISOString(),
+    ...latestPosition(),
+  });
+
+  const isSure = (measure) => {
     const filled = measure.bagIds.filter((bagId) => bags.get(bagId)?.status === 'filled');
-    const doubts = doubtsAbout(weighing, deliveries, filled.length);
-    if (doubts.length > 0 && !(await confirmDoubts(doubts, { ...grower, ...measure }, t))) return;
+    const doubts = doubtsAbout(weighingOf(measure), deliveries, filled.length);
+    return confirmDoubts(doubts, { ...grower, ...measure }, t);
+  };
+
+  const save = async (measure) => {
     scanner.clearProblem();
     // The write clears the draft, so a form that was read from it first takes a copy.
     if (isResumed) change(typed);
     isSaving.current = true;
     try {
-      const record = await changes.create('weighings', weighing, { draft: DRAFT });
+      const record = await changes.create('weighings', weighingOf(measure), { draft: DRAFT });
       buzz();
       startTransition(() => {
         setSaved(record);
@@ -97,6 +104,7 @@ export default (askedGrowerId) => {
     typed,
     saved: justSaved ?? saved,
     change,
+    isSure,
     save,
     cancel: () => {
       cancel();

@@ -46,6 +46,8 @@ export default {
     bagsOver: 'Bags at the gate with no field weighing yet: %{bags}',
     unscanned: 'Tagged bags not scanned at the gate: %{numbers}',
     checkedAt: 'Checked at %{time}',
+    alsoInField:
+      '%{name} was also weighed in the field on this day: %{kg}. If it is the same leaf, void one weighing.',
     direct: 'Direct deliveries (%{number}), net',
   },
   check: {
