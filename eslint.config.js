@@ -14,7 +14,7 @@ const APP_IN_NODE = ['app/src/{api,sync}/**', 'app/__tests__/support/serverProce
 const JEST = ['app/__tests__/**'];
 const TOOLS_AND_TESTS = [
   '**/{test,__tests__}/**',
-  '{bench,e2e,scripts}/**',
+  '{bench,e2e,fixtures,scripts}/**',
   '**/*.config.{js,cjs}',
   'app/web/plugins/**',
 ];
