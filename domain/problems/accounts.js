@@ -19,7 +19,7 @@ export default {
   },
   current_password_wrong: {
     status: 400,
-    en: 'This is not your present password.',
+    en: 'This is not your current password.',
     si: 'මෙය ඔබේ දැනට ඇති මුරපදය නොවේ.',
     ta: 'இது உங்கள் தற்போதைய கடவுச்சொல் அல்ல.',
   },

@@ -62,7 +62,7 @@ export default {
   },
   finish_first: {
     status: 400,
-    en: 'Save or cancel this weighing before the one for %{name}.',
+    en: 'Save or discard this weighing before the one for %{name}.',
     si: '%{name}ගේ කිරුමට පෙර මෙම කිරුම සුරකින්න හෝ ඉවත දමන්න.',
     ta: '%{name} என்பவரின் நிறுவைக்கு முன் இதைச் சேமியுங்கள் அல்லது கைவிடுங்கள்.',
   },

@@ -37,7 +37,7 @@ export default {
   },
   nothing_to_review: {
     status: 409,
-    en: 'The office has already ruled on this weighing.',
+    en: 'The office has already decided on this weighing.',
     si: 'කාර්යාලය දැනටමත් මෙම කිරුම ගැන තීරණය කර ඇත.',
     ta: 'இந்த நிறுவை பற்றி அலுவலகம் ஏற்கனவே தீர்மானித்துவிட்டது.',
   },

@@ -55,7 +55,7 @@ export default {
   },
   already_asked: {
     status: 409,
-    en: 'You have already asked a centre. Withdraw that request first.',
+    en: 'You have already asked a centre. Cancel that request first.',
     si: 'ඔබ දැනටමත් ස්ථානයකින් ඉල්ලා ඇත. පළමුව එම ඉල්ලීම ඉවත් කරගන්න.',
     ta: 'நீங்கள் ஏற்கனவே ஒரு நிலையத்திடம் கேட்டுள்ளீர்கள். முதலில் அந்தக் கோரிக்கையை மீளப்பெறுங்கள்.',
   },

@@ -19,7 +19,7 @@ export default {
   },
   request_move_refused: {
     status: 409,
-    en: 'You cannot take this step from the request’s present status.',
+    en: 'You cannot take this step from the request’s current status.',
     si: 'ඉල්ලීම දැන් ඇති තත්ත්වය අනුව ඔබට මෙය කළ නොහැක.',
     ta: 'கோரிக்கையின் தற்போதைய நிலையில் நீங்கள் இதைச் செய்ய முடியாது.',
   },
@@ -37,7 +37,7 @@ export default {
   },
   business_exists: {
     status: 409,
-    en: 'You already have a business profile. Change that one.',
+    en: 'You already have business details. Change those.',
     si: 'ඔබට දැනටමත් ව්‍යාපාර විස්තරයක් ඇත. එය වෙනස් කරන්න.',
     ta: 'உங்களுக்கு ஏற்கனவே வியாபார விபரம் உள்ளது. அதை மாற்றுங்கள்.',
   },

@@ -7,7 +7,7 @@ export default {
   codeLife: 'Works once, until %{time}',
   states: {
     pending: 'Waiting for approval',
-    declined: 'Not approved',
+    declined: 'Declined',
     suspended: 'Suspended',
   },
   register: {
@@ -25,7 +25,7 @@ export default {
   },
   password: {
     change: 'Change password',
-    current: 'Present password',
+    current: 'Current password',
     new: 'New password',
     hint: 'At least %{min} characters.',
     endsOthers: 'You will be signed out on your other phones.',

@@ -2,7 +2,7 @@ export default {
   title: 'Bags',
   search: 'Bag number',
   empty: 'Add a bag and tag it, to follow it from the field to the factory.',
-  add: 'Add a bag',
+  add: 'Add bag',
   scan: 'Scan a bag',
   one: 'Bag',
   label: 'Number on the bag',

@@ -2,7 +2,7 @@ export default {
   title: 'Centres',
   one: 'Centre',
   mine: 'My centre',
-  add: 'Add a centre',
+  add: 'Add centre',
   addFirst: 'Add a collection centre first. Growers and collectors belong to one.',
   notAssigned: 'You have no centre yet. Ask the factory’s admin to give you one.',
   growerCount: {
@@ -14,7 +14,7 @@ export default {
   noCollectors: 'Collectors appear here once they have registered and been approved.',
   contacts: 'Dealer and collectors',
   noContacts: 'Nobody is assigned to this centre yet.',
-  location: 'Location',
+  location: 'Position',
   locate: 'Use this phone’s position',
   locating: 'Stop looking for the position',
   latitude: 'Latitude',

@@ -8,7 +8,7 @@ export default {
   },
   submittedOn: 'Submitted',
   message: 'Message the grower',
-  write: 'Write the report',
+  write: 'Write report',
   report: 'Inspection report',
   reports: 'Inspection reports',
   noReports: 'Reports appear here once they are written.',
@@ -28,7 +28,7 @@ export default {
   signed: 'Signed',
   signHere: 'Sign in the box with a finger.',
   clear: 'Clear',
-  submit: 'Submit the report',
+  submit: 'Submit report',
   notApplied: 'For an earlier boundary',
   outdated: 'The boundary was changed after this inspection, so its decision does not apply.',
 };

@@ -44,7 +44,7 @@ export default {
     open: 'Awaiting an answer',
     answered: 'Answered',
     answeredBy: '%{name} answered on %{day}',
-    receipt: 'Open the receipt',
+    receipt: 'Open receipt',
     waiting: {
       one: 'A grower has queried a weighing.',
       other: '%{count} queries about weighings await an answer.',

@@ -1,7 +1,7 @@
 export default {
   services: 'Services',
   servicesAndAreas: 'Services and areas',
-  add: 'Add a service',
+  add: 'Add service',
   noneOffered: 'Add a service, so that growers can ask for it.',
   noneNearby: 'No provider serves your district yet.',
   serviceName: 'Name of the service',

@@ -56,7 +56,7 @@ export default {
   amountAsked: 'Amount requested',
   weigh: 'Weigh this grower’s leaf',
   scan: 'Scan a grower’s card',
-  message: 'Send a message',
+  message: 'Send message',
   availability: {
     title: 'Leaf availability',
     add: 'Say leaf is ready',

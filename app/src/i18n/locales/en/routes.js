@@ -8,7 +8,7 @@ export default {
   },
   noCenter: 'A route starts from a centre, and you have none yet.',
   noStops: 'Nobody has asked for a collection on this day. Add a stop.',
-  addStop: 'Add a stop',
+  addStop: 'Add stop',
   removeStop: 'Remove this stop',
   changeStop: 'Move or remove %{name}',
   moves: {
@@ -20,9 +20,9 @@ export default {
   orderByDistance: 'Order by distance',
   steps: {
     unsaved: 'Save this route',
-    planned: 'Start the route',
-    running: 'Finish the route',
-    done: 'Reopen the route',
+    planned: 'Start route',
+    running: 'Finish route',
+    done: 'Reopen route',
   },
   expected: 'About %{kg}',
   weighed: 'Weighed',

@@ -16,7 +16,7 @@ export default {
   explanation: {
     done: 'All that you saved is on the server.',
     waiting: 'Your changes are safe on this device. They go by themselves when there is a signal.',
-    attention: 'The server has not taken these. They stay on this device until you decide.',
+    attention: 'The server has not accepted these. They stay on this device until you decide.',
     downloading: 'Totals are not final until the download ends.',
   },
   clock: {
@@ -52,7 +52,7 @@ export default {
     bagEmptyings: 'Emptied bags',
     bags: 'Bags',
     budgets: 'Budgets',
-    businesses: 'Business profile',
+    businesses: 'Business details',
     expenses: 'Expenses',
     income: 'Income',
     inspections: 'Inspections',
@@ -66,7 +66,7 @@ export default {
     requests: 'Requests',
     routes: 'Routes',
     services: 'Services',
-    weighingQueries: 'Queries about weighings',
+    weighingQueries: 'Weighing queries',
     centers: 'Centres',
     factories: 'Factory',
     growers: 'Growers',

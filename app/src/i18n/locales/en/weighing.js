@@ -17,9 +17,9 @@ export default {
   point: 'Decimal point',
   addReading: 'Add another reading',
   unfinished: 'Not saved yet. Typed on %{time}.',
-  cancel: 'Cancel this weighing',
-  cancelTitle: 'Cancel this weighing?',
-  changeGrower: 'Change the grower',
+  cancel: 'Discard this weighing',
+  cancelTitle: 'Discard this weighing?',
+  changeGrower: 'Change grower',
   bags: {
     title: 'Tagged bags',
     bag: 'Bag %{number}',
@@ -41,7 +41,7 @@ export default {
   receipt: {
     title: 'Receipt',
     number: 'Receipt no.',
-    book: 'Leaf book',
+    book: 'Book no.',
     weigher: 'Weighed by',
     center: 'Centre',
     factory: 'Factory',
@@ -96,8 +96,8 @@ export default {
   },
   review: {
     title: 'Weighings to confirm',
-    notice: 'Weighings that need your word before they are paid: %{count}',
-    empty: 'No weighing needs your word.',
+    notice: 'Weighings to confirm before they are paid: %{count}',
+    empty: 'No weighing is waiting to be confirmed.',
     pending: 'The office must confirm this',
     reasons: {
       clock: 'The phone’s clock was wrong',
