@@ -20,6 +20,8 @@ const releases = readdirSync(fromRoot('fixtures'), { withFileTypes: true }).filt
   entry.isDirectory(),
 );
 
+assert.ok(releases.length > 0, 'fixtures/ holds no release');
+
 for (const { name: release } of releases) {
   const read = (name) => readFileSync(fromRoot(`fixtures/${release}/${name}`));
   const readJson = (name) => JSON.parse(gunzipSync(read(`${name}.json.gz`)));
