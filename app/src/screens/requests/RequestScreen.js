@@ -68,6 +68,7 @@ const RequestScreen = ({ navigation, route }) => {
           onPress={() => navigation.navigate('InspectionForm', { taskType: 'subsidy', id })}
         />
       )}
+      <RatingSection request={request} />
       {isBuyer(account) && isOpenRequest(request) && (
         <Button
           variant='outlined'
@@ -90,7 +91,6 @@ const RequestScreen = ({ navigation, route }) => {
           }
         />
       )}
-      <RatingSection request={request} />
       <ReportsOn refId={id} />
       {isLocated(request) && <MapView markers={[{ id, lat: request.lat, lng: request.lng }]} />}
       {!isRefused && <Timeline steps={request.timeline} />}

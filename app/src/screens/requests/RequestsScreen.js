@@ -32,6 +32,7 @@ const RequestsScreen = ({ navigation }) => {
         records={requests}
         loading={loading}
         sections={{ keyOf: sectionOf, titleOf: (key) => t(`requests.sections.${key}`) }}
+        emptyIcon='clipboard-text-clock'
         emptyHint={t(isOwn ? 'requests.noneSent' : 'requests.noneReceived')}
         add={isOwn ? { label: t('requests.add'), onPress: () => setChoosing(true) } : undefined}
         renderRow={(request) => <RequestRow request={request} />}

@@ -1,5 +1,7 @@
+import { isGrower } from '@tea-grower/domain/roles';
 import Badge from '../../components/Badge';
 import { useT } from '../../i18n';
+import { useAccount } from '../../redux/hooks';
 
 export const STATUS_LOOKS = {
   sent: { tone: 'waiting', icon: 'send-outline' },
@@ -12,6 +14,8 @@ export const STATUS_LOOKS = {
 
 const StatusBadge = ({ status }) => {
   const t = useT();
+  const isOwn = isGrower(useAccount());
+  if (status === 'sent' && !isOwn) return <Badge tone='waiting' label={t('requests.isNew')} />;
   return <Badge {...STATUS_LOOKS[status]} label={t(`requests.statuses.${status}`)} />;
 };
 

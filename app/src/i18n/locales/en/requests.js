@@ -29,6 +29,7 @@ export default {
     rejected: 'Declined',
     cancelled: 'Cancelled',
   },
+  isNew: 'New',
   moves: {
     accepted: 'Accept',
     in_progress: 'Start work',

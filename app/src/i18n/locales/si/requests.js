@@ -29,6 +29,7 @@ export default {
     rejected: 'ප්‍රතික්ෂේප කර ඇත',
     cancelled: 'ඉවත් කරගෙන ඇත',
   },
+  isNew: 'අලුත්',
   moves: {
     accepted: 'පිළිගන්න',
     in_progress: 'වැඩ අරඹන්න',

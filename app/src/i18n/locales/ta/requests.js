@@ -29,6 +29,7 @@ export default {
     rejected: 'நிராகரிக்கப்பட்டது',
     cancelled: 'மீளப்பெறப்பட்டது',
   },
+  isNew: 'புதியது',
   moves: {
     accepted: 'ஏற்றுக்கொள்',
     in_progress: 'வேலையைத் தொடங்கு',
