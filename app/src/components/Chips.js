@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import theme from '../themes';
 import Chip from './Chip';
 
+const FEW = 4;
+
 /**
  * A few `options` (`{ value, label }`) side by side, wrapping when they must. With `tabs` they switch
  * a screen's view; with `multiple`, `value` is an array.
@@ -22,7 +24,7 @@ const Chips = ({ options, value, onChange, label, tabs, multiple, disabled }) =>
           chosen={isChosen(option.value)}
           disabled={disabled}
           onPress={() => onChange(multiple ? toggled(option.value) : option.value)}
-          style={styles.chip}
+          style={options.length > FEW ? styles.cell : styles.chip}
         />
       ))}
     </View>
@@ -32,6 +34,8 @@ const Chips = ({ options, value, onChange, label, tabs, multiple, disabled }) =>
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space.sm },
   chip: { flexGrow: 1 },
+  // Many short options, such as weekdays, line up in columns.
+  cell: { minWidth: theme.withText(64) },
 });
 
 export default Chips;

@@ -9,7 +9,7 @@ const Line = ({ label, value, total, color }) => (
     <Text
       variant={total ? 'strong' : 'body'}
       color={total ? 'ink' : 'muted'}
-      style={roomForWords(label, String(label).includes(' ') ? 100 : 0)}
+      style={total || !String(label).includes(' ') ? styles.whole : roomForWords(label, 100)}
     >
       {label}
     </Text>
@@ -21,6 +21,7 @@ const Line = ({ label, value, total, color }) => (
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: theme.space.md },
+  whole: { maxWidth: '100%' },
   value: { maxWidth: '100%', marginLeft: 'auto' },
 });
 

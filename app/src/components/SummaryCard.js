@@ -6,11 +6,12 @@ import Line from './Line';
 const { colors, radius, space } = theme;
 
 /** The pale card. `lines` and `total` are `{ label, value, color }`; a falsy line is left out. */
-const SummaryCard = ({ title, lines = [], total, children, style, testID }) => {
+const SummaryCard = ({ title, badge, lines = [], total, children, style, testID }) => {
   const shown = lines.filter(Boolean);
   return (
     <View style={[styles.card, style]} testID={testID}>
       {title ? <Heading>{title}</Heading> : null}
+      {badge}
       {shown.map(({ key, ...line }) => (
         <Line key={key ?? line.label} {...line} />
       ))}

@@ -11,9 +11,9 @@ const LandSummary = ({ land, showsUser }) => {
   const area = areaTexts(t, land.areaHa);
   return (
     <>
-      <VerificationBadge land={land} />
       <SummaryCard
         title={land.name}
+        badge={<VerificationBadge land={land} />}
         lines={[
           { label: t('common.district'), value: t.district(land.district) },
           { label: t('lands.tenure'), value: t(`lands.tenures.${land.tenure}`) },

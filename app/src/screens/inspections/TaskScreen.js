@@ -1,4 +1,5 @@
 import Button from '../../components/Button';
+import Heading from '../../components/Heading';
 import LandSummary from '../../components/lands/LandSummary';
 import MissingRecord from '../../components/MissingRecord';
 import PhotoStrip from '../../components/photos/PhotoStrip';
@@ -46,6 +47,7 @@ const TaskScreen = ({ navigation, route: { params } }) => {
       />
       {payload && <PhotoStrip urls={payload.photoUrls} />}
       <ReportsOn refId={id} />
+      {land && payload && <Heading>{t('lands.land')}</Heading>}
       {land && <LandSummary land={land} showsUser />}
       <Button
         variant='outlined'

@@ -17,6 +17,7 @@ const RatingsScreen = () => {
       toolbar={<AverageRating />}
       records={newestFirst}
       loading={loading}
+      emptyIcon='star-outline'
       emptyHint={t('providers.noRatings')}
       renderRow={({ growerName, serviceName, at, stars, comment }) => (
         <Row avatar={growerName} title={growerName} subtitle={`${serviceName} · ${t.day(at)}`}>

@@ -8,7 +8,7 @@ import PhoneField from '../../components/form/PhoneField';
 import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 import Notice from '../../components/Notice';
-import { LANGUAGE_NAMES, useT } from '../../i18n';
+import { LANGUAGE_OPTIONS, useT } from '../../i18n';
 import DistrictField from '../accounts/DistrictField';
 import BookNoField from './BookNoField';
 import Lookalikes from './Lookalikes';
@@ -65,7 +65,7 @@ const GrowerFields = ({ grower }) => {
         <ChipsField
           name='language'
           label={t('registry.form.language')}
-          labelOf={(language) => LANGUAGE_NAMES[language]}
+          options={LANGUAGE_OPTIONS}
         />
       )}
       {grower && !readOnly && <DistrictField />}

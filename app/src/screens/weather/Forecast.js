@@ -1,11 +1,12 @@
 import { today } from '@tea-grower/domain/calendar';
 import { rainfallOf } from '@tea-grower/domain/weather';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Empty from '../../components/Empty';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useT } from '../../i18n';
+import theme from '../../themes';
 import useForecast from './useForecast';
 
 const ICONS = {
@@ -48,12 +49,10 @@ const Forecast = ({ position }) => {
             figure={t('weather.high', figure(day.maxTempC))}
             caption={t('weather.low', figure(day.minTempC))}
           >
-            <Text>
-              {[
-                t('weather.rain', figure(day.rainMm, 1)),
-                t('weather.wind', figure(day.windKmh)),
-              ].join(' · ')}
-            </Text>
+            <View style={styles.measures}>
+              <Text style={styles.measure}>{t('weather.rain', figure(day.rainMm, 1))}</Text>
+              <Text style={styles.measure}>{t('weather.wind', figure(day.windKmh))}</Text>
+            </View>
           </Row>
         ))}
       </View>
@@ -65,5 +64,10 @@ const Forecast = ({ position }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  measures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.space.lg },
+  measure: { maxWidth: '100%' },
+});
 
 export default Forecast;

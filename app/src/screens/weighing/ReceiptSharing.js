@@ -4,15 +4,13 @@ import Button from '../../components/Button';
 import Chips from '../../components/Chips';
 import useGrowerIndex from '../../components/scanning/useGrowerIndex';
 import toast from '../../components/toast';
-import { LANGUAGE_NAMES, translatorFor, useT } from '../../i18n';
+import { LANGUAGE_OPTIONS, translatorFor, useT } from '../../i18n';
 import { useAccount } from '../../redux/hooks';
 import { RECEIPT_ROLL, printPage } from '../../services/print';
 import shareText from '../../services/shareText';
 import theme from '../../themes';
 import { receiptPage, receiptText } from './receiptCopies';
 import wordReceipt from './wordReceipt';
-
-const LANGUAGES = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 
 /** Shares or prints a receipt, in the grower's language unless another is chosen. */
 const ReceiptSharing = ({ weighing, monthKg }) => {
@@ -43,7 +41,7 @@ const ReceiptSharing = ({ weighing, monthKg }) => {
     <View style={styles.sharing}>
       <Chips
         label={t('weighing.receipt.language')}
-        options={LANGUAGES}
+        options={LANGUAGE_OPTIONS}
         value={language}
         onChange={choose}
       />
