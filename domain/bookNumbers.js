@@ -71,9 +71,9 @@ const sortKeyOf = cachedBy(({ leafBookNo }) =>
   leafBookNo ? bookKey(leafBookNo).replace(DIGITS, (digits) => digits.padStart(20, '0')) : '\uFFFF',
 );
 
-/** Growers as their book numbers count, 9 before 10, with those who have none last. */
+/** Growers, or rows about them, as their book numbers count, 9 before 10, and last with none. */
 export const inBookOrder = (growers) =>
   growers
-    .map((grower) => [`${sortKeyOf(grower)} ${grower.id}`, grower])
+    .map((grower) => [`${sortKeyOf(grower)} ${grower.growerId ?? grower.id}`, grower])
     .sort(([one], [other]) => (one < other ? -1 : 1))
     .map(([, grower]) => grower);

@@ -21,7 +21,7 @@ export const entriesIn = (entries, month) =>
   entries.filter((entry) => monthOfEntry(entry) === month);
 
 /** Newest day first. Within a day a void comes last, under what replaced it. */
-export const inBookOrder = (entries) =>
+export const newestEntryFirst = (entries) =>
   [...entries].sort(
     (a, b) => b.date.localeCompare(a.date) || a.voided - b.voided || b.id.localeCompare(a.id),
   );

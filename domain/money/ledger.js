@@ -1,3 +1,4 @@
+import { inBookOrder } from '../bookNumbers.js';
 import { minus, sumOf } from '../decimal.js';
 import { earningsFromWeighings } from './earnings.js';
 
@@ -6,16 +7,6 @@ const NO_LEAF = { kg: 0, waitingKg: 0, amountLkr: 0 };
 const byId = (a, b) => (a.id < b.id ? -1 : 1);
 
 const byTime = (a, b) => (a.at === b.at ? byId(a, b) : Number(a.at > b.at) - Number(a.at < b.at));
-
-// Book 99 comes before book 101, and growers with no book come last.
-const sortKeyOf = ({ leafBookNo, growerName }) =>
-  `${leafBookNo ? `0${leafBookNo.padStart(20, '0')}` : '1'} ${growerName}`;
-
-export const inBookOrder = (rows) =>
-  rows
-    .map((row) => ({ id: `${sortKeyOf(row)} ${row.growerId}`, row }))
-    .sort(byId)
-    .map(({ row }) => row);
 
 /**
  * One factory's month, a line for each grower in book order: the earnings, and in `settledKg` and

@@ -1,5 +1,5 @@
 import writeExcelFile from 'write-excel-file/node';
-import { inBookOrder } from '../../domain/money/ledger.js';
+import { inBookOrder } from '../../domain/bookNumbers.js';
 import Problem from '../../domain/Problem.js';
 import readLedger from './readLedger.js';
 import { SEAL_SHEET, sealRun } from './runSeal.js';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { bookTotals, inBookOrder, monthOfEntry } from '@tea-grower/domain/leafBook';
+import { bookTotals, newestEntryFirst, monthOfEntry } from '@tea-grower/domain/leafBook';
 import IconButton from '../../components/IconButton';
 import RecordList from '../../components/RecordList';
 import { useT } from '../../i18n';
@@ -12,7 +12,7 @@ const LeafBookScreen = ({ navigation }) => {
   const t = useT();
   const { records, listed, loading } = useRecords('leafEntries');
   const hasQueries = useRecords('weighingQueries').listed.length > 0;
-  const entries = useMemo(() => inBookOrder(listed), [listed]);
+  const entries = useMemo(() => newestEntryFirst(listed), [listed]);
   const openStatement = (month) => navigation.navigate('LeafStatement', { month });
   return (
     <RecordList

@@ -1,5 +1,5 @@
 import { thisMonth } from '@tea-grower/domain/calendar';
-import { bookTotals, entriesIn, inBookOrder } from '@tea-grower/domain/leafBook';
+import { bookTotals, entriesIn, newestEntryFirst } from '@tea-grower/domain/leafBook';
 import Button from '../../components/Button';
 import Line from '../../components/Line';
 import PeriodStepper from '../../components/PeriodStepper';
@@ -18,7 +18,7 @@ const StatementScreen = ({ navigation, route }) => {
   const account = useAccount();
   const grower = useRecord('growers', account.growerId) ?? account;
   const { records, loading } = useRecords('leafEntries');
-  const entries = inBookOrder(entriesIn(records, month)).reverse();
+  const entries = newestEntryFirst(entriesIn(records, month)).reverse();
   const totals = bookTotals(entries);
   const hasEntries = entries.length > 0;
 

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { inBookOrder, totalPayouts } from '@tea-grower/domain/money/ledger';
+import { inBookOrder } from '@tea-grower/domain/bookNumbers';
+import { totalPayouts } from '@tea-grower/domain/money/ledger';
 import RecordList from '../../components/RecordList';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
