@@ -2,12 +2,15 @@ import { FlatCompat } from '@eslint/eslintrc';
 import prettier from 'eslint-config-prettier';
 import jsdoc from 'eslint-plugin-jsdoc';
 import globals from 'globals';
+import hermes from './scripts/lint/hermes.js';
 import layers from './scripts/lint/layers.js';
 import noLiteralText from './scripts/lint/noLiteralText.js';
 import { fromRoot } from './scripts/root.js';
 
 const root = fromRoot();
 const compat = new FlatCompat({ baseDirectory: root });
+
+const REFUSED_SYNTAX = ['ForInStatement', 'LabeledStatement', 'WithStatement'];
 
 const APP = ['app/{App,index}.js', 'app/src/**', 'app/web/*.js'];
 const APP_IN_NODE = ['app/src/{api,sync}/**', 'app/__tests__/support/serverProcess.js'];
@@ -34,7 +37,7 @@ export default [
     settings: { 'import/ignore': ['node_modules'], react: { version: '19.2' } },
     rules: {
       'no-await-in-loop': 'off',
-      'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+      'no-restricted-syntax': ['error', ...REFUSED_SYNTAX],
       // Styles stand at the foot of a file, below the component that reads them.
       'no-use-before-define': ['error', { variables: false }],
       // Redux Toolkit hands reducers a draft, and Fastify's hooks decorate the request.
@@ -105,5 +108,6 @@ export default [
     },
   },
   { files: ['{bench,scripts}/**', 'server/{cli.js,commands/**}'], rules: { 'no-console': 'off' } },
+  hermes(REFUSED_SYNTAX),
   ...layers(root),
 ];

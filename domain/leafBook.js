@@ -1,3 +1,4 @@
+import compareText from './compareText.js';
 import { addMonths, monthOfDay } from './calendar.js';
 import { sumOf } from './decimal.js';
 
@@ -23,7 +24,7 @@ export const entriesIn = (entries, month) =>
 /** Newest day first. Within a day a void comes last, under what replaced it. */
 export const newestEntryFirst = (entries) =>
   [...entries].sort(
-    (a, b) => b.date.localeCompare(a.date) || a.voided - b.voided || b.id.localeCompare(a.id),
+    (a, b) => compareText(b.date, a.date) || a.voided - b.voided || compareText(b.id, a.id),
   );
 
 /** The totals of `count` months up to `lastMonth`, oldest first. */

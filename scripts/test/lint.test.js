@@ -23,6 +23,11 @@ refuses('import/no-restricted-paths', 'app/src/themes/x.js', "import '../compone
 refuses('import/no-nodejs-modules', 'domain/x.js', "import 'node:fs';");
 refuses('no-restricted-imports', 'domain/x.js', "import 'react';");
 refuses('no-restricted-imports', 'app/src/sync/x.js', "import 'react-native';");
+refuses('no-restricted-syntax', 'domain/x.js', '[].toSorted();');
+refuses('no-restricted-syntax', 'app/src/sync/x.js', 'new Map().values().map(String);');
+refuses('no-restricted-syntax', 'app/src/i18n/x.js', 'new Intl.PluralRules();');
+refuses('no-undef', 'app/src/api/x.js', "new URL('/');");
+refuses('no-undef', 'domain/x.js', 'structuredClone({});');
 
 for (const jsx of [
   '<T>Save</T>',

@@ -1,3 +1,4 @@
+import compareText from '@tea-grower/domain/compareText';
 import { isApplicant } from '@tea-grower/domain/records/users';
 import { useMemo } from 'react';
 import { useRecords } from '../../redux/hooks';
@@ -6,7 +7,7 @@ import { useRecords } from '../../redux/hooks';
 const useApplicants = () => {
   const { records, loading } = useRecords('users');
   const applicants = useMemo(
-    () => records.filter(isApplicant).sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+    () => records.filter(isApplicant).sort((a, b) => compareText(a.createdAt, b.createdAt)),
     [records],
   );
   return { applicants, loading };

@@ -1,3 +1,4 @@
+import compareText from '@tea-grower/domain/compareText';
 import { useMemo } from 'react';
 import { isUnanswered } from '@tea-grower/domain/records/weighingQueries';
 import { isGrower } from '@tea-grower/domain/roles';
@@ -10,7 +11,7 @@ import { weighingOf } from './queryLinks';
 import QueryStatus from './QueryStatus';
 
 const unansweredFirst = (a, b) =>
-  isUnanswered(b) - isUnanswered(a) || b.createdAt.localeCompare(a.createdAt);
+  isUnanswered(b) - isUnanswered(a) || compareText(b.createdAt, a.createdAt);
 
 const QueriesScreen = ({ navigation }) => {
   const t = useT();

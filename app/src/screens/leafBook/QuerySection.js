@@ -1,3 +1,4 @@
+import compareText from '@tea-grower/domain/compareText';
 import { useNavigation } from '@react-navigation/native';
 import { dayOf } from '@tea-grower/domain/calendar';
 import { isUnanswered } from '@tea-grower/domain/records/weighingQueries';
@@ -14,7 +15,7 @@ const QuerySection = ({ weighing }) => {
   const mayAsk = isGrower(useAccount());
   const queries = useRecords('weighingQueries')
     .listed.filter(({ weighingId }) => [weighing.id, weighing.replacesId].includes(weighingId))
-    .sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+    .sort((a, b) => compareText(a.createdAt, b.createdAt));
   const ask = () =>
     navigation.navigate('AskQuery', { weighingId: weighing.id, day: dayOf(weighing.at) });
   return (

@@ -1,3 +1,4 @@
+import compareText from '@tea-grower/domain/compareText';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import confirm from '../../components/confirm';
@@ -9,7 +10,7 @@ import { useT } from '../../i18n';
 import { useAccount, useApi, useRecord, useRecords, useSyncNow } from '../../redux/hooks';
 import pickSpreadsheet from '../../services/pickSpreadsheet';
 
-const latestFirst = (a, b) => b.month.localeCompare(a.month) || b.number - a.number;
+const latestFirst = (a, b) => compareText(b.month, a.month) || b.number - a.number;
 
 /** After a restore: the runs that the server knows, ways to put back lost ones, and the confirmation. */
 const PaidRunsScreen = ({ navigation }) => {

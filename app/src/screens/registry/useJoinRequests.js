@@ -1,8 +1,9 @@
+import compareText from '@tea-grower/domain/compareText';
 import { isUnanswered } from '@tea-grower/domain/records/joinRequests';
 import { useMemo } from 'react';
 import { useRecords } from '../../redux/hooks';
 
-const oldestFirst = (requests) => [...requests].sort((a, b) => a.askedAt.localeCompare(b.askedAt));
+const oldestFirst = (requests) => [...requests].sort((a, b) => compareText(a.askedAt, b.askedAt));
 
 /** The requests to join that await the office, with those whose answer has not been sent. */
 export const useOpenRequests = () => {
