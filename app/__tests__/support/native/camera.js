@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { files } from './files';
+import { permissions } from './permissions';
 
 const showing = new Set();
 let status = 'authorized';
@@ -18,6 +19,8 @@ const imageOf = (width, height) => ({
 const photoOutput = {
   capturePhoto: async () => ({ toImageAsync: async () => imageOf(1440, 1920), dispose() {} }),
 };
+
+const requestPermission = () => permissions.ask(['camera']);
 
 const Camera = ({ outputs, isActive, onStarted }) => {
   useEffect(() => {
@@ -38,8 +41,8 @@ export const camera = {
     useCameraDevice: () => 'back camera',
     useCameraPermission: () => ({
       hasPermission: status === 'authorized',
-      canRequestPermission: false,
-      requestPermission: camera.refuse,
+      canRequestPermission: status === 'not-determined',
+      requestPermission,
     }),
     useObjectOutput: ({ onObjectsScanned }) => onObjectsScanned,
   },
@@ -49,7 +52,6 @@ export const camera = {
   pointAt: (bytes) => {
     scene = bytes;
   },
-  refuse: async () => false,
   setPermission: (value) => {
     status = value;
   },

@@ -9,6 +9,7 @@ import { location } from './location';
 import { network } from './network';
 import { nfc } from './nfc';
 import { notifications } from './notifications';
+import { permissions } from './permissions';
 import { printer } from './printer';
 import { storage } from './storage';
 
@@ -18,6 +19,7 @@ Object.assign(NativeModules, {
   Networking: network.networkingModule,
   NfcManager: nfc.nativeModule,
   NotifeeApiModule: notifications.nativeModule,
+  PermissionsAndroid: permissions.nativeModule,
   ReactNativeFs: files.nativeModule,
   RNCGeolocation: location.nativeModule,
   RNDatePicker: datePicker.nativeModule,

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { Camera, useCameraDevice, useCameraPermission } from 'react-native-vision-camera';
+import askInTurn from '../askInTurn';
 
 // The list of cameras is empty both while it loads and when there are none.
 const DEVICE_WAIT_MS = 3000;
@@ -26,7 +27,8 @@ const BackCamera = ({ output, onState, style }) => {
   useEffect(() => {
     if (hasPermission) return;
     const deny = () => onState('denied');
-    if (canRequestPermission) requestPermission().then((granted) => granted || deny(), deny);
+    if (canRequestPermission)
+      askInTurn(requestPermission).then((granted) => granted || deny(), deny);
     else deny();
   }, [hasPermission, canRequestPermission, requestPermission, onState]);
 

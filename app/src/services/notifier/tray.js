@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import notifee, { AndroidStyle } from '@notifee/react-native';
+import askInTurn from '../askInTurn';
 import html from '../print/html';
 
 const CHANNEL_ID = 'news';
@@ -10,7 +11,7 @@ const asHtml = (text) => String(html`${text}`).replaceAll('\n', '<br>');
 export default {
   async prepare(channelName = CHANNEL_ID) {
     await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
-    await notifee.requestPermission();
+    await askInTurn(() => notifee.requestPermission());
   },
 
   async show(title, body) {
