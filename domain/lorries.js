@@ -1,4 +1,5 @@
 import { stepsByBag } from './bagSteps.js';
+import { addDays, dayOf, MINUTE_MS } from './calendar.js';
 import { minus, sumOf } from './decimal.js';
 import { countsAsLeaf } from './records/weighings.js';
 import { weightSteps } from './weight.js';
@@ -17,6 +18,29 @@ const unscannedFills = (weighings) =>
       .filter(({ type }, index) => type === 'fill' && steps[index + 1]?.type !== 'check')
       .map((step) => ({ ...step, bagId })),
   );
+
+const NIGHT_MS = 5 * 60 * MINUTE_MS;
+
+const isNightCheck = ({ check, at }) => check && dayOf(Date.parse(at) - NIGHT_MS) !== dayOf(at);
+
+/**
+ * The day whose lorry a weighing belongs to. That is its own, except for a check in the small hours
+ * of bags still awaited from the day before. `weighings` includes both days'.
+ */
+export const lorryDayOf = (weighing, weighings) => {
+  const day = dayOf(weighing.at);
+  if (!isNightCheck(weighing)) return day;
+  const eve = addDays(day, -1);
+  const earlier = weighings.filter(
+    (one) => one.collectorId === weighing.collectorId && one.at <= weighing.at && !one.voided,
+  );
+  const hasSetOutAgain = earlier.some(({ check, at }) => !check && dayOf(at) === day);
+  const bagsAwaited = sumOf(
+    earlier.filter((one) => dayOf(one.at) === eve && !isNightCheck(one)),
+    ({ check, bagCount }) => (check ? -bagCount : bagCount),
+  );
+  return !hasSetOutAgain && bagsAwaited >= Math.max(weighing.bagCount, 1) ? eve : day;
+};
 
 /**
  * A day's direct deliveries whose grower was weighed in the field too, as { direct, fieldKg }.

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { stepsByBag, UNUSED, withUnsentSteps } from '../bagSteps.js';
 import { monthlyTotals } from '../leafBook.js';
-import lorriesOf from '../lorries.js';
+import lorriesOf, { lorryDayOf } from '../lorries.js';
 
 const weighing = (id, hour, fields) => ({
   id,
@@ -50,6 +50,33 @@ test('a lorry leaves out voids and direct deliveries, and a refilled bag is awai
 
 test('a check that is ahead of its field weighings shows no difference yet', () => {
   assert.equal(lorriesOf([weighing('check', '05', CHECK)])[0].differenceKg, null);
+});
+
+test('a lorry that reaches the gate after midnight is compared with the day that it was loaded', () => {
+  const made = (time, fields) => ({
+    ...weighing(time, '03', fields),
+    at: new Date(`2027-01-${time}:00+05:30`).toISOString(),
+  });
+  const evening = [made('05T18:00'), made('05T19:00')];
+  const dayIn = (others, check) => lorryDayOf(check, [...others, check]);
+  const late = made('06T00:30', CHECK);
+
+  assert.equal(dayIn(evening, late), '2027-01-05');
+  assert.equal(dayIn([...evening, made('05T23:55', CHECK)], late), '2027-01-05');
+  assert.equal(
+    dayIn([...evening, made('05T00:30', { ...CHECK, bagCount: 2 })], late),
+    '2027-01-05',
+  );
+  assert.equal(dayIn([...evening, made('06T08:00')], late), '2027-01-05');
+
+  assert.equal(dayIn(evening, made('06T09:00', CHECK)), '2027-01-06');
+  assert.equal(dayIn(evening, { ...late, bagCount: 3 }), '2027-01-06');
+  assert.equal(dayIn(evening, { ...late, collectorId: 'another' }), '2027-01-06');
+  assert.equal(dayIn([...evening, made('06T00:10')], late), '2027-01-06');
+  assert.equal(
+    dayIn([...evening, made('05T20:00', { ...CHECK, bagCount: 2 })], late),
+    '2027-01-06',
+  );
 });
 
 test('a phone moves a bag by its unsent weighings and voids', () => {

@@ -1,6 +1,7 @@
 import weighings, { isOwnThatDay, mayAccept } from '../../domain/records/weighings.js';
 import { BUYER_ROLES, OFFICE_ROLES } from '../../domain/roles.js';
 import { linkBags, relinkBags } from '../bags/steps.js';
+import { redateQueries } from '../leafBook/weighingQueries.js';
 import completeCollections from '../requests/completeCollections.js';
 import channel from '../store/channel.js';
 import defineResource from '../store/defineResource.js';
@@ -55,7 +56,10 @@ export default defineResource(weighings, {
       once: true,
       audited: true,
       allow: ({ actor, before }) => mayAccept(actor, before),
-      after: ({ tx, record }) => revise(tx, record),
+      after: async ({ tx, record, before }) => {
+        await revise(tx, record);
+        if (record.at !== before.at) await redateQueries(tx, record);
+      },
     },
   },
 });

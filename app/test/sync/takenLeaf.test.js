@@ -153,3 +153,16 @@ test('after a restore, importing the list again brings back its growers’ leaf'
   await factory.settle(phone);
   assert.deepEqual(await inBooks(factory), [[id, 19, null]]);
 });
+
+test('a grower’s query follows its weighing to the day that the office gives it', async (t) => {
+  const factory = await startFactory(t);
+  const phone = await factory.phoneOf('collector');
+  phone.clockErrorMs = 365 * DAY_MS;
+  const { id } = await weigh(phone, { growerId: factory.sessions.grower.user.growerId });
+  await syncWell(phone);
+  const grower = factory.rest('grower');
+  const query = await grower.create('/weighing-queries', { weighingId: id, question: 'When?' });
+  const at = new Date().toISOString();
+  await factory.rest('office').post(`/weighings/${id}/accept`, { at });
+  assert.equal((await grower.get(`/weighing-queries/${query.id}`)).weighedAt, at);
+});

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import lorriesOf from '@tea-grower/domain/lorries';
+import { addDays } from '@tea-grower/domain/calendar';
+import lorriesOf, { lorryDayOf } from '@tea-grower/domain/lorries';
 import { totalsOf } from '@tea-grower/domain/receipt';
 import Button from '../../components/Button';
 import Line from '../../components/Line';
@@ -23,7 +24,11 @@ const FactoryGateScreen = ({ navigation, route }) => {
   const account = useAccount();
   const today = useToday();
   const day = route.params?.day ?? today;
-  const { records: weighings, loading } = useRecords('weighings', day);
+  const { records, loading } = useRecords('weighings', [addDays(day, -1), day, addDays(day, 1)]);
+  const weighings = useMemo(
+    () => records.filter((one) => lorryDayOf(one, records) === day),
+    [records, day],
+  );
   const { records: users } = useRecords('users');
   const bagsById = useBags().byId;
   const isClerk = account.role === 'factory';

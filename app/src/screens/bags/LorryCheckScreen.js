@@ -17,10 +17,13 @@ const SEARCH = { textsOf: (user) => user.name };
 
 const Check = ({ collector, navigation }) => {
   const t = useT();
-  const { typed, isBegun, problem, change, isSure, save, clear } = useLorryCheck(collector, () => {
-    toast(t('common.saved'));
-    navigation.popTo('FactoryGate', { day: undefined });
-  });
+  const { typed, isBegun, problem, change, isSure, save, clear } = useLorryCheck(
+    collector,
+    (day) => {
+      toast(t('common.saved'));
+      navigation.popTo('FactoryGate', { day });
+    },
+  );
   const cancel = () => {
     clear();
     navigation.goBack();

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { dayOf } from '@tea-grower/domain/calendar';
+import { lorryDayOf } from '@tea-grower/domain/lorries';
 import { changedFields } from '@tea-grower/domain/sameValue';
 import { withBag } from '@tea-grower/domain/typedMeasure';
 import {
@@ -15,7 +16,10 @@ import { buzz } from '../../services/buzz';
 import useToday from '../weighing/useToday';
 import useBags from './useBags';
 
-/** The check being typed for one collector's lorry. It is kept on disk until saved or cancelled. */
+/**
+ * The check being typed for one collector's lorry. It is kept on disk until saved or cancelled.
+ * `onSaved` gets the lorry's day, if that is not today.
+ */
 export default (collector, onSaved) => {
   const t = useT();
   const changes = useChanges();
@@ -62,9 +66,14 @@ export default (collector, onSaved) => {
     const check = { ...measure, check: true, stage: 'factory_gate', collectorId: collector.id };
     isSaving.current = true;
     try {
-      await changes.create('weighings', { ...check, id: checkId }, { draft: draftName });
+      const saved = await changes.create(
+        'weighings',
+        { ...check, id: checkId },
+        { draft: draftName },
+      );
       buzz();
-      onSaved();
+      const day = lorryDayOf(saved, weighings);
+      onSaved(day === today ? undefined : day);
     } finally {
       isSaving.current = false;
     }
