@@ -166,3 +166,40 @@ test('a grower’s query follows its weighing to the day that the office gives i
   await factory.rest('office').post(`/weighings/${id}/accept`, { at });
   assert.equal((await grower.get(`/weighing-queries/${query.id}`)).weighedAt, at);
 });
+
+test('a weighing, its bag and its replacement follow a grower who claims another book', async (t) => {
+  const factory = await startFactory(t);
+  const [office, owner] = [factory.rest('office'), factory.rest('grower')];
+  const book = await office.create('/growers', { name: 'Same', centerId: CENTERS.other });
+  const phone = await factory.phoneOf('collector');
+  const bag = await phone.changes.create('bags', { label: '7' });
+  const formerId = factory.sessions.grower.user.growerId;
+  const kept = await weigh(phone, { growerId: formerId, bagIds: [bag.id] });
+  await replace(phone, await weigh(phone), { growerId: formerId });
+  const { code } = await office.post(`/growers/${book.id}/claim-code`, {});
+  await owner.post('/claims', { code });
+
+  await factory.settle(phone);
+  assert.deepEqual((await inBooks(factory)).sort(), [
+    [book.id, 19, null],
+    [book.id, 24, null],
+  ]);
+  assert.equal((await phone.find('bags', bag.id)).weighingId, kept.id);
+});
+
+test('leaf moved off a refused duplicate grower is counted once when that grower is discarded', async (t) => {
+  const factory = await startFactory(t);
+  const phone = await factory.phoneOf('dealer');
+  const duplicate = { name: 'Grower 0', centerId: CENTERS.home, leafBookNo: '100' };
+  const { id } = await phone.changes.create('growers', duplicate);
+  await phone.changes.act('growers', id, 'issue-tag', { nfcTagUid: '04A23B1C' });
+  const first = await weigh(phone, { growerId: id });
+  await syncWell(phone);
+  await replace(phone, first, { growerId: growerId(0) });
+  await phone.changes.remove('growers', id);
+  await syncWell(phone);
+
+  await phone.changes.update('weighings', first.id, { growerId: growerId(0) });
+  await factory.settle(phone);
+  assert.deepEqual(await inBooks(factory), [[growerId(0), 24, null]]);
+});
