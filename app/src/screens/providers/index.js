@@ -1,5 +1,6 @@
 import AverageRating from './AverageRating';
 import BusinessScreen from './BusinessScreen';
+import FirstService from './FirstService';
 import ProvidersScreen from './ProvidersScreen';
 import RateScreen from './RateScreen';
 import RatingsScreen from './RatingsScreen';
@@ -27,7 +28,10 @@ export default {
     { screen: 'Business', label: 'providers.business', icon: 'store', order: 30 },
     { screen: 'Ratings', label: 'providers.ratings', icon: 'star', order: 40 },
   ],
-  sections: [{ slot: 'band', component: AverageRating, who }],
+  sections: [
+    { slot: 'band', component: AverageRating, who },
+    { slot: 'body', component: FirstService, who, order: 10 },
+  ],
   corrects: {
     services: ({ id }) => ['Service', { id }],
     businesses: () => ['Business'],

@@ -11,6 +11,7 @@ import SyncMark from '../../components/SyncMark';
 import { useT } from '../../i18n';
 import { useAccount, useRecord, useRecords } from '../../redux/hooks';
 import ReportsOn from '../inspections/ReportsOn';
+import WriteReportButton from '../inspections/WriteReportButton';
 import RatingSection from '../providers/RatingSection';
 import { destinationOf, wasNeverTaken } from './destinations';
 import RequestMoves from './RequestMoves';
@@ -60,15 +61,7 @@ const RequestScreen = ({ navigation, route }) => {
       ) : (
         <RequestMoves request={request} />
       )}
-      {account.role === 'inspector' && isOpenRequest(request) && (
-        <Button
-          variant='outlined'
-          icon='file-sign'
-          label={t('inspections.write')}
-          onPress={() => navigation.navigate('InspectionForm', { taskType: 'subsidy', id })}
-        />
-      )}
-      <RatingSection request={request} />
+      {account.role === 'inspector' && <WriteReportButton taskType='subsidy' id={id} />}
       {isBuyer(account) && isOpenRequest(request) && (
         <Button
           variant='outlined'
