@@ -47,7 +47,7 @@ export default {
     unscanned: 'Tagged bags not scanned at the gate: %{numbers}',
     checkedAt: 'Checked at %{time}',
     alsoInField:
-      '%{name} was also weighed in the field on this day: %{kg}. If it is the same leaf, void one weighing.',
+      '%{name}’s leaf was also weighed in the field on this day: %{kg}. If it is the same leaf, void one weighing.',
     direct: 'Direct deliveries (%{number}), net',
   },
   check: {
