@@ -7,6 +7,7 @@ import theme from '../../themes';
 /** Writes how far it is dragged into the shared value `shift`, and tells when that starts and ends. */
 const DragHandle = ({ shift, onLift, onDrop, testID }) => {
   const pan = usePanGesture({
+    testID,
     minDistance: 2,
     onActivate: () => {
       'worklet';
