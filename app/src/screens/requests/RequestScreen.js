@@ -62,6 +62,7 @@ const RequestScreen = ({ navigation, route }) => {
         <RequestMoves request={request} />
       )}
       {account.role === 'inspector' && <WriteReportButton taskType='subsidy' id={id} />}
+      <RatingSection request={request} />
       {isBuyer(account) && isOpenRequest(request) && (
         <Button
           variant='outlined'
