@@ -11,8 +11,24 @@ beforeAll(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-beforeEach(() => {
-  storage.reset();
+const mockPersistors = [];
+
+jest.mock('redux-persist', () => {
+  const library = jest.requireActual('redux-persist');
+  const persistStore = (store) => {
+    mockPersistors.push(library.persistStore(store));
+    return mockPersistors.at(-1);
+  };
+  return { ...library, persistStore };
+});
+
+beforeEach(async () => {
+  // An earlier test's app may still be saving its settings, which must not reach the fresh disk.
+  for (const persistor of mockPersistors.splice(0)) {
+    persistor.pause();
+    await persistor.flush();
+  }
+  await storage.reset();
   nfc.reset();
   camera.setPermission('authorized');
   network.setOnline(true);

@@ -5,6 +5,7 @@ const MAX_VALUE_BYTES = 1_000_000;
 
 const databases = new Map();
 let calls = 0;
+let underWay = 0;
 let full = false;
 
 const sqliteError = (message) =>
@@ -16,7 +17,9 @@ const sqliteError = (message) =>
 /** Each call takes a different time, so unawaited ones overtake each other, as on a phone. */
 const open = async (name, keyCount = 0) => {
   calls += 1;
+  underWay += 1;
   for (let turns = 3 - (calls % 3); turns > 0; turns -= 1) await nextTurn();
+  underWay -= 1;
   if (keyCount > MAX_KEYS_PER_CALL) throw sqliteError('too many SQL variables');
   if (!databases.has(name)) databases.set(name, new Map());
   return databases.get(name);
@@ -54,7 +57,10 @@ export const storage = {
   setFull(value) {
     full = value;
   },
-  reset() {
+  /** Empties the disk, once the last test's app has finished writing, as of a half-typed draft. */
+  async reset() {
+    do await nextTurn();
+    while (underWay > 0);
     databases.clear();
     full = false;
   },
