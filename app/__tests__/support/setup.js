@@ -11,23 +11,16 @@ beforeAll(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
 
-const mockPersistors = [];
+let mockPhoneNumber = 0;
 
-jest.mock('redux-persist', () => {
-  const library = jest.requireActual('redux-persist');
-  const persistStore = (store) => {
-    mockPersistors.push(library.persistStore(store));
-    return mockPersistors.at(-1);
-  };
-  return { ...library, persistStore };
+// An earlier test's app may still be finishing a sync, so each test's stores have names of their own.
+jest.mock('../../src/services/storage', () => {
+  const { default: openStorage } = jest.requireActual('../../src/services/storage');
+  return { __esModule: true, default: (name) => openStorage(`${mockPhoneNumber}/${name}`) };
 });
 
 beforeEach(async () => {
-  // An earlier test's app may still be saving its settings, which must not reach the fresh disk.
-  for (const persistor of mockPersistors.splice(0)) {
-    persistor.pause();
-    await persistor.flush();
-  }
+  mockPhoneNumber += 1;
   await storage.reset();
   nfc.reset();
   camera.setPermission('authorized');
