@@ -72,7 +72,8 @@ test('acceptance check 7: a report needs both signatures and a photo, then verif
 test('a subsidy’s task shows the grower’s photo, and leads to a thread with them', async (t) => {
   const { server, open } = await startWorld(t);
   const phone = await open({ as: 'inspector' });
-  await phone.text('inspections.types.subsidy').click();
+  // Matched whole, as the tile for all applications is there before the queue has loaded.
+  await phone.showing(new RegExp(`^${phone.t('inspections.types.subsidy')}$`)).click();
   await phone.button('photos.numbered', { number: 1 }).click();
   await phone.page
     .getByRole('dialog')
