@@ -35,6 +35,12 @@ export default {
     si: 'ඔබට අවලංගු කළ හැක්කේ ඔබේම කිරුම්, එදිනම පමණි. කාර්යාලයෙන් විමසන්න.',
     ta: 'நீங்கள் செய்த நிறுவைகளை மட்டும், அதே நாளில் இரத்துச் செய்யலாம். அலுவலகத்தில் கேளுங்கள்.',
   },
+  void_clock_wrong: {
+    status: 409,
+    en: 'This device’s clock was wrong, so the weighing was not voided. Ask the office to void it.',
+    si: 'මෙම උපාංගයේ ඔරලෝසුව වැරදිව තිබූ නිසා කිරුම අවලංගු වුණේ නැත. එය අවලංගු කරන ලෙස කාර්යාලයෙන් ඉල්ලන්න.',
+    ta: 'இந்தச் சாதனத்தின் கடிகாரம் பிழையாக இருந்ததால் நிறுவை இரத்தாகவில்லை. அதை இரத்துச் செய்யுமாறு அலுவலகத்தில் கேளுங்கள்.',
+  },
   nothing_to_review: {
     status: 409,
     en: 'The office has already decided on this weighing.',

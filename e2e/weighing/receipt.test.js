@@ -46,6 +46,7 @@ test('a weighing is voided and entered again offline, and the day sheet counts o
   await gate.showing(gate.t.problem({ code: 'required' })).waitFor();
   await reason('twice').click();
   await gate.button('weighing.void.only').click();
+  await gate.page.getByTestId('screen-VoidWeighing').waitFor({ state: 'detached' });
   await gate.text('weighing.receipt.voided').waitFor();
 
   await weigh(gate, anoma, '32');
@@ -92,6 +93,35 @@ test('a refused weighing is corrected and sent again', async (t) => {
     (await arrived()).map(({ grossKg }) => grossKg),
     [22],
   );
+});
+
+test('discarding a refused weighing first names the replacement that goes with it', async (t) => {
+  const { server, anoma, atGate, arrived } = await gateWorld(t);
+  const gate = await atGate();
+  await gate.goOffline();
+  await weigh(gate, anoma, '21');
+  await gate.button('weighing.void.open').click();
+  await gate.field('weighing.void.reason').last().fill('Misread');
+  await gate.button('weighing.void.again').click();
+  await gate.fill({ grossKg: 23 });
+  await gate.save();
+  server.faults.beforeCreate = () => {
+    throw new Problem('grower_not_yours');
+  };
+  await gate.goOnline();
+  await gate.button('common.back').click();
+  await gate.button('sync.review').click();
+  await gate.button('sync.attention.discard').click();
+
+  const question = gate.page.getByRole('dialog');
+  await question
+    .getByText(/discarded too: receipt \w{4}-\w{4}, 20\.9\skg.*choose Correct/s)
+    .waitFor();
+  await gate.screenshot('sync-discard');
+  await question.getByRole('button', { name: gate.t('sync.attention.discard') }).click();
+  await gate.text('sync.attention.empty').waitFor();
+  await gate.allSent();
+  assert.deepEqual(await arrived(), []);
 });
 
 test('the office gives a weighing from a wrong clock its true day', async (t) => {

@@ -1,6 +1,6 @@
 import { DAY_MS, dayOf } from '../../domain/calendar.js';
 import Problem from '../../domain/Problem.js';
-import { isBuyer, worksAt } from '../../domain/roles.js';
+import { isBuyer, isOffice, worksAt } from '../../domain/roles.js';
 import { CLOCK_TOLERANCE_MS } from '../../domain/wire.js';
 
 // How long a phone may go on without hearing that its collector, or a grower, has moved.
@@ -51,11 +51,25 @@ const reasonToReview = ({ tx, actor, record, queued, clockWrong, resent }, parte
   return reviewOfParting(record, partedAt);
 };
 
+/** Whether nothing but a wrong clock says that a weigher voids on the day of weighing. */
+const restsOnWrongClock = ({ tx, actor, before, clockWrong }) =>
+  clockWrong && !(isOffice(actor) && tx.resources.weighings.isVisible(before, actor));
+
+/**
+ * A void with no replacement leaves the office nothing to review, so a wrong clock must not license
+ * it. Leaf that the office has yet to accept was dated by that same clock, and may be taken back.
+ */
+export const admitBareVoid = (context) => {
+  const { tx, before, resent } = context;
+  const isUnaccepted = before.review && !before.replacesId;
+  const isInTime = resent || isUnaccepted || dayOf(before.at) === dayOf(tx.now);
+  if (restsOnWrongClock(context) && !isInTime) throw new Problem('void_clock_wrong');
+};
+
 /** Decides whether a void's replacement comes in, and returns what the server changes in it. */
 export const admitReplacement = async (context) => {
-  const { actor, before, spawned, clockWrong, refs } = context;
-  // Only the phone's clock says that a collector did this on the day of weighing.
-  const review = spawned.review ?? (clockWrong && actor.role === 'collector' ? 'clock' : null);
+  const { before, spawned, refs } = context;
+  const review = spawned.review ?? (restsOnWrongClock(context) ? 'clock' : null);
   if (spawned.growerId === before.growerId) return { review, leafBookNo: before.leafBookNo };
   const { partedAt } = await findMeetingPlace({ ...context, record: spawned });
   return {

@@ -5,7 +5,7 @@ import { redateQueries } from '../leafBook/weighingQueries.js';
 import completeCollections from '../requests/completeCollections.js';
 import channel from '../store/channel.js';
 import defineResource from '../store/defineResource.js';
-import admitWeighing, { admitReplacement } from './admitWeighing.js';
+import admitWeighing, { admitBareVoid, admitReplacement } from './admitWeighing.js';
 import { enterWeighing, reenterWeighing } from './leafEntries.js';
 
 const mayStandAt = (actor, { stage }) => stage === 'farm_gate' || actor.role === 'factory';
@@ -45,6 +45,7 @@ export default defineResource(weighings, {
         tx.resources.weighings.isVisible(before, actor) || isOwnThatDay(actor, before, madeAt),
       prepare: async (context) => {
         if (context.spawned) Object.assign(context.spawned, await admitReplacement(context));
+        else admitBareVoid(context);
       },
       after: async ({ tx, actor, record, spawned }) => {
         await revise(tx, record);

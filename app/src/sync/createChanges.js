@@ -4,7 +4,7 @@ import kinds from '@tea-grower/domain/records/index';
 import { changedFields, sameValue } from '@tea-grower/domain/sameValue';
 import { CLOCK_TOLERANCE_MS } from '@tea-grower/domain/wire';
 import { foldCorrections, isCorrectable } from './queue/corrections.js';
-import { isFinallyRefused, isRefused, UNTRIED } from './queue/entries.js';
+import { discardedWith, isFinallyRefused, isRefused, UNTRIED } from './queue/entries.js';
 import { withoutMark } from './queue/Overlay.js';
 import Edits from './storage/Edits.js';
 import { DRAFTS, QUEUE } from './storage/layout.js';
@@ -39,15 +39,23 @@ export default ({ replica, newId, now, onQueued }) => {
     return replica.overlay.apply(change, before);
   };
 
+  // Nothing can truly be made before the last sync. A void's date is its licence, so it is also
+  // held against what was saved since.
+  const isDoubted = ({ op, madeAt }) => {
+    const isLater = (time) => Date.parse(time) - Date.parse(madeAt) > CLOCK_TOLERANCE_MS;
+    return (
+      isLater(replica.disk.meta.lastSyncAt) ||
+      (op === 'void' && replica.overlay.entries.some((entry) => isLater(entry.madeAt)))
+    );
+  };
+
   const enqueue = async (change, { record, spawned = null }, edits = new Edits()) => {
-    const { nextSeq: seq, lastSyncAt } = replica.disk.meta;
-    // Nothing can truly be made before the last sync.
-    const doubted = Date.parse(lastSyncAt) - Date.parse(change.madeAt) > CLOCK_TOLERANCE_MS;
+    const seq = replica.disk.meta.nextSeq;
     const entry = {
       ...change,
       key: newId(),
       seq,
-      doubted,
+      doubted: isDoubted(change),
       record,
       spawned,
       resent: false,
@@ -135,12 +143,11 @@ export default ({ replica, newId, now, onQueued }) => {
     onQueued();
   };
 
-  /** Gives up a refused or failing entry. Giving up a create gives up its record's later changes. */
+  /** Gives up a refused or failing entry. The user is first told what goes with it. */
   const discard = async (key) => {
     const entry = replica.rowsOf(QUEUE).get(key);
     if (!entry?.outcome) return;
-    const dropped =
-      entry.op === 'create' ? replica.overlay.entriesOf(entry.kind, entry.id) : [entry];
+    const dropped = discardedWith(entry, replica.overlay.entries);
     await replica.commit(dropped.reduce((edits, one) => edits.remove(QUEUE, one.key), new Edits()));
     onQueued();
   };

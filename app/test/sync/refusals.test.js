@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { today } from '../../../domain/calendar.js';
 import { CENTERS, growerId } from './support/fillFactory.js';
 import { answering, losingReplies, textOf, working } from './support/links.js';
-import startFactory, { syncWell, weigh, weighing, weighMany } from './support/startFactory.js';
+import startFactory, { replace, syncWell, weigh, weighMany } from './support/startFactory.js';
 
 const TAKEN = '100';
 
@@ -147,14 +147,14 @@ test('a refused edit can be sent again once its cause is gone', async (t) => {
   assert.equal((await phone.find('growers', growerId(1))).leafBookNo, TAKEN);
 });
 
-test('a replacement counts for nothing when someone else voided the weighing first', async (t) => {
+test('replacements count for nothing when someone else voided the weighing first', async (t) => {
   const factory = await startFactory(t);
   const phone = await factory.phoneOf('collector');
   phone.engine.replica.hold('weighings', [today()]);
   const { id } = await weigh(phone);
   await syncWell(phone);
-  const replacement = weighing({ id: phone.changes.newId(), grossKg: 25 });
-  await phone.changes.act('weighings', id, 'void', { reason: 'Misread', replacement });
+  const { replacedById } = await replace(phone, { id });
+  await replace(phone, { id: replacedById });
   await factory.rest('office').post(`/weighings/${id}/void`, { reason: 'Not delivered' });
   await syncWell(phone);
 
@@ -165,6 +165,21 @@ test('a replacement counts for nothing when someone else voided the weighing fir
   );
   await phone.changes.discard(phone.attention()[0].key);
   await factory.settle(phone);
+});
+
+test('discarding a refused weighing takes its replacements, and nothing else', async (t) => {
+  const factory = await startFactory(t);
+  const phone = await factory.phoneOf('collector');
+  const { replacedById } = await replace(phone, await weigh(phone, { stage: 'factory_gate' }));
+  await weigh(phone, { grossKg: 31 });
+  await replace(phone, { id: replacedById });
+  await syncWell(phone);
+  const weights = async () => (await phone.view('weighings')).records.map(({ netKg }) => netKg);
+  assert.deepEqual(await weights(), [30]);
+
+  await phone.changes.discard(phone.attention()[0].key);
+  await factory.settle(phone);
+  assert.deepEqual(await weights(), [30]);
 });
 
 test('bad input is refused at its field before anything is queued', async (t) => {

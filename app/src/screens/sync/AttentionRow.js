@@ -5,9 +5,10 @@ import confirm from '../../components/confirm';
 import { useDeclared } from '../../components/declared';
 import Row from '../../components/Row';
 import { useT } from '../../i18n';
-import { useChanges, useRecord } from '../../redux/hooks';
-import { isRefused } from '../../sync/queue/entries';
+import { useChanges, useQueue, useRecord } from '../../redux/hooks';
+import { discardedWith, isRefused } from '../../sync/queue/entries';
 import theme from '../../themes';
+import discardQuestion from './discardQuestion';
 
 const FORM_OPS = ['create', 'update'];
 
@@ -21,6 +22,7 @@ const AttentionRow = ({ entry }) => {
   const t = useT();
   const navigation = useNavigation();
   const changes = useChanges();
+  const queue = useQueue();
   const { corrects, screens } = useDeclared();
   const { kind, op, id, key, madeAt, problem } = entry;
   const record = useRecord(kind, id) ?? entry.record ?? { ...entry.fields, id };
@@ -32,12 +34,8 @@ const AttentionRow = ({ entry }) => {
   const deed = t(`sync.ops.${[...FORM_OPS, 'delete', 'void'].includes(op) ? op : 'update'}`);
 
   const discard = async () => {
-    const isSure = await confirm({
-      title: t('sync.attention.discardTitle'),
-      message: t(`sync.attention.${op === 'create' ? 'discardRecord' : 'discardChange'}`),
-      confirmLabel: t('sync.attention.discard'),
-    });
-    if (isSure) await changes.discard(key);
+    const question = discardQuestion(discardedWith(entry, queue), Boolean(screens[screen]), t);
+    if (await confirm(question)) await changes.discard(key);
   };
 
   return (

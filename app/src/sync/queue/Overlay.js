@@ -1,7 +1,7 @@
 import { applyChange, inputFieldsOf, referencesOf, withInitials } from '@tea-grower/domain/changes';
 import kinds from '@tea-grower/domain/records/index';
 import { createBlockers } from '@tea-grower/domain/wire';
-import { isFinallyRefused, isRefused, needsAttention } from './entries.js';
+import { idsMadeBy, isFinallyRefused, isRefused, needsAttention } from './entries.js';
 
 const WAITING = { state: 'waiting' };
 const HELD = { state: 'held' };
@@ -26,6 +26,9 @@ export default class Overlay {
   #byKind = new Map();
 
   #blockers = createBlockers();
+
+  // Records that exist only through a refused change.
+  #uncounted = new Set();
 
   #stored;
 
@@ -106,9 +109,11 @@ export default class Overlay {
     const before = this.#shown(kind, id);
     const listed = this.#replay(entry, before.listed);
     const followsRefusal = before.entries.some(isRefused);
-    const isCounted = !isRefused(entry) && !(followsRefusal && !before.counted);
+    const restsOnRefusal = !before.counted && (followsRefusal || this.#uncounted.has(id));
+    const isCounted = !isRefused(entry) && !restsOnRefusal;
     let counted = { record: before.counted };
     if (isCounted) counted = followsRefusal ? this.#replay(entry, before.counted) : listed;
+    else idsMadeBy(entry).forEach((madeId) => this.#uncounted.add(madeId));
 
     this.#show(kind, id, {
       listed: marked(listed.record, graver(before.listed?.sync, mark)),

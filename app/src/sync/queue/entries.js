@@ -1,4 +1,4 @@
-import { createBlockers, mayPassLater } from '@tea-grower/domain/wire';
+import { createBlockers, idsAtStake, mayPassLater } from '@tea-grower/domain/wire';
 
 /*
  * A queue entry is a change ({ kind, op, id, key, madeAt, doubted, fields }) with:
@@ -29,5 +29,21 @@ export const sendable = (entries, mustWait) => {
     const waits = isFinallyRefused(entry) || mustWait(entry) || blockers.holds(entry);
     if (waits) blockers.add(entry, isFinallyRefused(entry));
     return !waits;
+  });
+};
+
+/** The ids of the records that an entry adds: its own, or a void's replacement. */
+export const idsMadeBy = (entry) => idsAtStake(entry).slice(entry.op === 'create' ? 0 : 1);
+
+/**
+ * An entry, then what cannot stand without it: the later changes to the records that it would make.
+ * Changes that merely name those records are not among them.
+ */
+export const discardedWith = (entry, entries) => {
+  const unmade = new Set();
+  return entries.filter((other) => {
+    if (other.key !== entry.key && !unmade.has(other.id)) return false;
+    idsMadeBy(other).forEach((id) => unmade.add(id));
+    return true;
   });
 };

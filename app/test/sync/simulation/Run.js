@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import Problem from '../../../../domain/Problem.js';
-import { needsAttention } from '../../../src/sync/queue/entries.js';
+import { discardedWith, needsAttention } from '../../../src/sync/queue/entries.js';
 import { answering, down, inPagesOf, losingReplies, portal, working } from '../support/links.js';
 import deeds from './deeds.js';
 
@@ -49,9 +49,12 @@ export default class Run {
     this.saved.push({ disk, id, removes: kind });
   }
 
-  discard(phone, { id, key }) {
-    this.saved.push({ disk: phone.disk, id, givesUp: true });
-    return phone.changes.discard(key);
+  /** The user gives up what the question names, and no more. */
+  discard(phone, entry) {
+    for (const { id } of discardedWith(entry, phone.engine.replica.overlay.entries)) {
+      this.saved.push({ disk: phone.disk, id, givesUp: true });
+    }
+    return phone.changes.discard(entry.key);
   }
 
   #faultyLink(phone, fault, pick) {

@@ -25,6 +25,21 @@ export const weighMany = async (phone, count, fieldsAt = () => {}) => {
   return saved;
 };
 
+export const replace = (phone, { id }, fields) =>
+  phone.changes.act('weighings', id, 'void', {
+    reason: 'Mistake',
+    replacement: weighing({ id: phone.changes.newId(), grossKg: 25 }),
+    ...fields,
+  });
+
+/** Each standing leaf entry's grower, kg and review. */
+export const inBooks = async (factory) =>
+  (await factory.stored('leafEntries', { voided: false })).map((entry) => [
+    entry.growerId,
+    entry.kg,
+    entry.review,
+  ]);
+
 export const syncWell = async (phone) => assert.ifError(await phone.sync({ retryAll: true }));
 
 /** The real server with one small factory, closed when the test `t` ends. */

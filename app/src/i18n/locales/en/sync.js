@@ -33,6 +33,9 @@ export default {
     discardTitle: 'Discard this?',
     discardRecord: 'This record is only on this device. Once discarded, it cannot be brought back.',
     discardChange: 'Your change is dropped, and the record stays as the server has it.',
+    discardReplacement: 'Its replacement is discarded too: receipt %{number}, %{kg}.',
+    discardLater: 'Later changes to it are discarded too: %{number}.',
+    correctInstead: 'To keep what came after it, choose Correct instead.',
   },
   signOut: {
     title: 'Sign out?',
