@@ -2,8 +2,8 @@ import { averageStars } from '../../domain/records/ratings.js';
 
 /** What each of a provider's services says about the provider. */
 export const listingOf = async (tx, providerId) => {
-  const business = await tx.findOne('businesses', { providerId });
-  const { name, phone, about = '' } = business ?? (await tx.get('users', providerId));
+  const provider = await tx.get('users', providerId);
+  const { name, phone, about = '' } = (await tx.findOne('businesses', { providerId })) ?? provider;
   const ratings = await tx.find('ratings', { providerId });
   return {
     providerName: name,
@@ -11,6 +11,7 @@ export const listingOf = async (tx, providerId) => {
     providerAbout: about,
     ratingAverage: averageStars(ratings),
     ratingCount: ratings.length,
+    withdrawn: provider.status !== 'active',
   };
 };
 

@@ -1,3 +1,4 @@
+import { flag } from '../../domain/fields.js';
 import Problem from '../../domain/Problem.js';
 import businesses from '../../domain/records/businesses.js';
 import ratings from '../../domain/records/ratings.js';
@@ -23,9 +24,11 @@ export default [
   }),
 
   defineResource(services, {
-    audience: ({ providerId, areas }) => [
+    // While the provider is suspended.
+    internal: { withdrawn: flag() },
+    audience: ({ providerId, areas, withdrawn }) => [
       channel.user(providerId),
-      ...areas.map(channel.districtGrowers),
+      ...(withdrawn ? [] : areas.map(channel.districtGrowers)),
     ],
     create: { roles, prepare: ({ tx, actor }) => listingOf(tx, actor.id) },
     update: { roles },

@@ -36,10 +36,7 @@ const TARGETS = {
   service: {
     address: async ({ tx, actor }, { serviceId }) => {
       const service = await tx.get('services', serviceId);
-      const isOffered =
-        service &&
-        tx.resources.services.isVisible(service, actor) &&
-        (await tx.get('users', service.providerId)).status === 'active';
+      const isOffered = service && tx.resources.services.isVisible(service, actor);
       if (!isOffered) throw new Problem('reference_unknown', { field: 'serviceId' });
       return {
         targetId: service.providerId,

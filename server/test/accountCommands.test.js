@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { today } from '../../domain/calendar.js';
 import client from './support/client.js';
 import { runCommand, serveInProcess } from './support/command.js';
+import { sampleInstallation, sessionAt } from './support/installation.js';
 import { scratchData } from './support/scratchData.js';
 
 const password = 'a long password';
@@ -66,4 +68,24 @@ test('the operator approves, suspends, reinstates and resets while the server ru
   const [code] = /\d{4} \d{4}/.exec((await runCommand(data, 'reset-password', phone)).output);
   await client(url).post('/auth/reset', { phone, code, password: 'another password' });
   assert.equal(await inspector.refusal('GET', '/users'), 'signed_out');
+});
+
+test('a suspended provider’s services leave growers’ lists, and return with the provider', async (t) => {
+  const data = await sampleInstallation(t);
+  const { url } = await serveInProcess(t, data);
+  const grower = client(url, await sessionAt(url, 'grower'));
+  const { phone } = (await sessionAt(url, 'provider')).user;
+  const listed = await grower.changes('/services');
+  const ids = listed.items.map(({ id }) => id).sort();
+  const request = { kind: 'service', payload: { serviceId: ids[0], date: today() } };
+
+  await runCommand(data, 'suspend', phone);
+  const withdrawn = await grower.changes('/services', listed.cursor);
+  assert.deepEqual([withdrawn.items, withdrawn.deleted.sort()], [[], ids]);
+  assert.equal(await grower.refusal('POST', '/requests', request), 'reference_unknown');
+
+  await runCommand(data, 'reinstate', phone);
+  const returned = await grower.changes('/services', withdrawn.cursor);
+  assert.deepEqual(returned.items.map(({ id }) => id).sort(), ids);
+  await grower.create('/requests', request);
 });

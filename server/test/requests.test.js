@@ -143,6 +143,15 @@ test('a service is offered only in its districts', async () => {
   );
 });
 
+test('a provider with no business details is listed under their present name', async () => {
+  const { user } = await server.register({ role: 'provider', name: 'Old Name' });
+  await (await server.as('inspector')).post(`/users/${user.id}/approve`, {});
+  const newcomer = await server.signIn(user.phone);
+  const { id } = await newcomer.create('/services', SERVICE);
+  await newcomer.put(`/users/${user.id}`, { name: 'New Name' });
+  assert.equal((await grower.get(`/services/${id}`)).providerName, 'New Name');
+});
+
 test('a finished service is rated once, and the ratings are averaged', async () => {
   const service = await provider.create('/services', SERVICE);
   for (const stars of [4, 5, 5]) {

@@ -3,6 +3,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
+import Database from 'better-sqlite3';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { readCode } from '../../../domain/codes.js';
@@ -26,9 +27,10 @@ for (const { name: release } of releases) {
   const read = (name) => readFileSync(fromRoot(`fixtures/${release}/${name}`));
   const readJson = (name) => JSON.parse(gunzipSync(read(`${name}.json.gz`)));
 
-  const openServer = async (t) => {
+  const openServer = async (t, sqlBefore = '') => {
     const { location } = await scratchData(t, false);
     writeFileSync(location.file, gunzipSync(read('server.sqlite.gz')));
+    new Database(location.file).exec(sqlBefore).close();
     const server = await startServer({ empty: true, location });
     t.after(server.close);
     return server;
@@ -43,6 +45,16 @@ for (const { name: release } of releases) {
       }
     }
   });
+
+  if (release === '0.1.0') {
+    test('a provider whom 0.1.0 suspended is no longer listed', async (t) => {
+      const server = await openServer(
+        t,
+        "update users set status = 'suspended' where role = 'provider'",
+      );
+      assert.deepEqual(await (await server.as('grower')).list('/services'), []);
+    });
+  }
 
   test(`a phone of ${release} opens with its queue, and sends each change once`, async (t) => {
     const server = await openServer(t);
