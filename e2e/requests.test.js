@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { today } from '../domain/calendar.js';
+import { addDays, today } from '../domain/calendar.js';
 import { PICTURE } from '../server/test/support/inspecting.js';
 import startWorld from './support/startWorld.js';
 
@@ -100,13 +100,24 @@ test('a provider lists a service, and a grower of that district asks for it', as
   const grower = await open({ as: 'grower' });
   await grower.button('providers.services').click();
   await grower.showing('Drain cutting').click();
+  const week = [0, 1, 2, 3, 4, 5, 6].map((count) => addDays(today(), count));
+  const thursday = week.find((day) => new Date(day).getUTCDay() === 4);
+  const warning = grower.text('providers.offDay', { days: 'Thu' });
+  await grower.showing(grower.t.day(thursday)).click();
+  assert.equal(await warning.count(), 0);
+  // Its days are a guide, so another day is warned of and still sent.
+  const offDay = addDays(thursday, 1);
+  if (offDay.endsWith('-01')) await grower.button('shared.next.month').click();
+  await grower.page.getByTestId(`day-${offDay}`).click();
+  await warning.waitFor();
+  await grower.screenshot('service-off-day');
   await grower.button('requests.send').click();
   await cancelButton(grower).waitFor();
   await grower.allSent();
   const received = await (await server.as('provider')).list('/requests');
   assert.equal(
     received.find(({ serviceName }) => serviceName === 'Drain cutting').payload.date,
-    today(),
+    offDay,
   );
 });
 

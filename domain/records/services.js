@@ -1,3 +1,4 @@
+import { addDays } from '../calendar.js';
 import {
   choice,
   count,
@@ -12,6 +13,13 @@ import {
 } from '../fields.js';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+
+/** A service's days are a guide to the grower: a request may still name another. */
+export const isOfferedOn = ({ days }, day) =>
+  days.includes(WEEKDAYS.at(new Date(day).getUTCDay() - 1));
+
+export const firstDayOffered = (service, from) =>
+  WEEKDAYS.map((_, index) => addDays(from, index)).find((day) => isOfferedOn(service, day));
 
 /** Whether a service reaches any of a grower's lands, or their own district while they have none. */
 export const covers = (service, grower, lands) =>

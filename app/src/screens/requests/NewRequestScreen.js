@@ -1,5 +1,6 @@
 import { today } from '@tea-grower/domain/calendar';
 import { payloadFields } from '@tea-grower/domain/records/requests';
+import { firstDayOffered } from '@tea-grower/domain/records/services';
 import FormScreen from '../../components/form/FormScreen';
 import useDomainForm from '../../components/form/useDomainForm';
 import MissingRecord from '../../components/MissingRecord';
@@ -13,9 +14,11 @@ import { PAYLOAD_FORMS } from './payloadForms';
 const RequestForm = ({ navigation, kind, serviceId, refused }) => {
   const t = useT();
   const changes = useChanges();
+  const service = useRecord('services', serviceId);
+  const date = service ? firstDayOffered(service, today()) : today();
   const form = useDomainForm({
     fields: payloadFields[kind],
-    initial: refused?.payload ?? { date: today(), serviceId },
+    initial: refused?.payload ?? { date, serviceId },
     onSubmit: async (payload) => {
       const fields = { kind, payload, ...(kind === 'collection' && latestPosition()) };
       const saved = await (refused

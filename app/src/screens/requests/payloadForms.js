@@ -1,13 +1,16 @@
 import { today } from '@tea-grower/domain/calendar';
+import { isOfferedOn } from '@tea-grower/domain/records/services';
 import { useEffect } from 'react';
 import DateField from '../../components/form/DateField';
 import NumberField from '../../components/form/NumberField';
 import PhotosField from '../../components/form/PhotosField';
 import SelectField from '../../components/form/SelectField';
+import useTypedValues from '../../components/form/useTypedValues';
 import Notice from '../../components/Notice';
 import { useT } from '../../i18n';
 import { useAccount, useRecord, useRecords } from '../../redux/hooks';
 import { watchLocation } from '../../services/location';
+import { daysText } from '../providers/describeService';
 import ServiceCard from '../providers/ServiceCard';
 import LandChoice from './LandChoice';
 
@@ -55,11 +58,16 @@ const SubsidyFields = ({ navigation }) => {
 };
 
 const ServiceFields = ({ form }) => {
-  const service = useRecord('services', form.getValues('serviceId'));
+  const t = useT();
+  const { serviceId, date } = useTypedValues(form);
+  const service = useRecord('services', serviceId);
   return (
     <>
       {service && <ServiceCard service={service} />}
       <DateField earliest={today()} />
+      {service && !isOfferedOn(service, date) && (
+        <Notice tone='waiting' message={t('providers.offDay', { days: daysText(t, service) })} />
+      )}
     </>
   );
 };

@@ -10,6 +10,8 @@ export default {
   unit: 'Unit',
   unitHint: 'What the price is for, such as an acre or a day.',
   days: 'Days available',
+  offDay:
+    'This service is not offered on that day, so the provider may decline. Its days are: %{days}.',
   areas: 'Districts served',
   business: 'Business details',
   businessName: 'Business name',
