@@ -21,6 +21,7 @@ export default {
   },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
   setupFiles: [
+    '<rootDir>/__tests__/support/beforeTestFile.cjs',
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
     '<rootDir>/__tests__/support/native/index.js',

@@ -22,7 +22,7 @@ const nodeTests =
     const files = matching(testFilesIn(folder), words);
     if (files.length === 0) throw new Error(`No test file in ${folder} matches.`);
     const options = ['--test', `--test-concurrency=${AT_ONCE}`, '--test-reporter=spec'];
-    return runNode([...options, ...files], env);
+    return runNode(['--import=./scripts/beforeTestFile.js', ...options, ...files], env);
   };
 
 const withWebApp = (run) => async (words) => {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import avoidMidnight from '../../scripts/avoidMidnight.js';
 import { launchChromium } from '../../scripts/chromium.js';
 import startServer from '../../server/test/support/startServer.js';
 import openPhone from './openPhone.js';
@@ -9,6 +10,7 @@ import openPhone from './openPhone.js';
  * `browserArgs` go to Chromium, and other options to startServer.
  */
 export default async (test, { browserArgs, ...serverOptions } = {}) => {
+  await avoidMidnight();
   const server = await startServer(serverOptions);
   const browser = await launchChromium(browserArgs);
   const phones = [];

@@ -1,0 +1,3 @@
+import avoidMidnight from './avoidMidnight.js';
+
+await avoidMidnight();
