@@ -3,12 +3,8 @@ import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../../server/demo/accounts';
 import App from '../../App';
 import { LANGUAGE_NAMES, translatorFor } from '../../src/i18n';
 
-/**
- * Starts the whole app as a fresh install, chooses `language`, and signs in through the screens if
- * `as` names an account. `server` comes from startServer. `press`, `type` and `find` take
- * translation keys.
- */
-export default async (server, { as, language = 'en' } = {}) => {
+/** What a person does to the app on screen. `press`, `type` and `find` take translation keys. */
+export const phoneIn = (language) => {
   const t = translatorFor(language);
   const phone = {
     t,
@@ -32,7 +28,15 @@ export default async (server, { as, language = 'en' } = {}) => {
       render(<App />);
     },
   };
+  return phone;
+};
 
+/**
+ * Starts the whole app as a fresh install, chooses `language`, and signs in through the screens if
+ * `as` names an account. `server` comes from startServer.
+ */
+export default async (server, { as, language = 'en' } = {}) => {
+  const phone = phoneIn(language);
   render(<App />);
   fireEvent.press(await screen.findByText(LANGUAGE_NAMES[language]));
   await phone.type('entry.server', server.url);

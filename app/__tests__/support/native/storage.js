@@ -53,6 +53,7 @@ const nativeModule = {
 /** The phone's disk, as AsyncStorage's named stores see it. */
 export const storage = {
   nativeModule,
+  databases,
   /** While full, every write fails. */
   setFull(value) {
     full = value;
