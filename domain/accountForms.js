@@ -18,7 +18,7 @@ export const newPassword = field(
   { params: PASSWORD_LENGTH },
 );
 
-export const typedSecret = field('text', secret.max(PASSWORD_LENGTH.max, 'invalid_value'));
+const typedSecret = field('text', secret.max(PASSWORD_LENGTH.max, 'invalid_value'));
 
 const typedCode = (digits) =>
   field(

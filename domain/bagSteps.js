@@ -1,3 +1,5 @@
+import compareText from './compareText.js';
+
 /*
  * A bag's state follows from its steps, taken in the order in which they happened. So it is the
  * same whichever phone reaches the server first. A step is { type, at, recordId }.
@@ -22,9 +24,7 @@ export const stepOfWeighing = (weighing) => ({
 
 export const stepOfEmptying = ({ id, at }) => ({ type: 'empty', at, recordId: id });
 
-const compareText = (a, b) => Number(a > b) - Number(a < b);
-
-export const compareSteps = (a, b) =>
+const compareSteps = (a, b) =>
   compareText(a.at, b.at) ||
   TYPES.indexOf(a.type) - TYPES.indexOf(b.type) ||
   compareText(a.recordId, b.recordId);

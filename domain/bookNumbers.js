@@ -1,4 +1,5 @@
 import cachedBy from './cachedBy.js';
+import compareText from './compareText.js';
 import Problem from './Problem.js';
 import { bookKey } from './search.js';
 
@@ -75,5 +76,5 @@ const sortKeyOf = cachedBy(({ leafBookNo }) =>
 export const inBookOrder = (growers) =>
   growers
     .map((grower) => [`${sortKeyOf(grower)} ${grower.growerId ?? grower.id}`, grower])
-    .sort(([one], [other]) => (one < other ? -1 : 1))
+    .sort(([one], [other]) => compareText(one, other))
     .map(([, grower]) => grower);

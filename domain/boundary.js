@@ -4,11 +4,11 @@ import { fromUnits, toUnits } from './decimal.js';
 import { group, latitude, list, longitude } from './fields.js';
 import { boundsOf, metresBetween } from './geo.js';
 
-export const MIN_POINTS = 3;
+const MIN_POINTS = 3;
 export const MAX_POINTS = 500;
 
 /** While walking, a fix less sure than this is dropped. */
-export const WORST_ACCURACY_M = 20;
+const WORST_ACCURACY_M = 20;
 
 const SHORTEST_STEP_M = 5;
 const NARROWEST_LAND_M = 0.25;

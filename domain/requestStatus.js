@@ -1,10 +1,10 @@
 import Problem from './Problem.js';
-import { BUYER_ROLES } from './roles.js';
+import { BUYER_ROLES, isGrower } from './roles.js';
 
 export const STATUSES = ['sent', 'accepted', 'in_progress', 'done', 'rejected', 'cancelled'];
 
 /** The roles that answer each kind of request. */
-export const TARGET_ROLES = {
+const TARGET_ROLES = {
   collection: BUYER_ROLES,
   subsidy: ['inspector'],
   service: ['provider'],
@@ -22,7 +22,7 @@ export const OPEN_STATUSES = Object.keys(MOVES);
 export const isOpenRequest = ({ status }) => OPEN_STATUSES.includes(status);
 
 const sideOf = (user, request) => {
-  if (user.role === 'grower') return 'grower';
+  if (isGrower(user)) return 'grower';
   return TARGET_ROLES[request.kind].includes(user.role) ? 'target' : null;
 };
 
@@ -38,7 +38,7 @@ export const movesFor = (user, request) =>
 export const checkMove = (user, request, status) => {
   if (movesFor(user, request).includes(status)) return;
   if (request.status === 'cancelled') throw new Problem('request_cancelled');
-  if (status === 'cancelled' && user.role === 'grower') throw new Problem('request_answered');
+  if (status === 'cancelled' && isGrower(user)) throw new Problem('request_answered');
   throw new Problem('request_move_refused', { field: 'status' });
 };
 

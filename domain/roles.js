@@ -3,6 +3,9 @@ export const ROLES = ['grower', 'collector', 'dealer', 'factory', 'inspector', '
 /** The roles that belong to a factory and take in leaf. */
 export const BUYER_ROLES = ['collector', 'dealer', 'factory'];
 
+/** The roles that carry leaf from a centre to the factory. */
+export const CARRIER_ROLES = ['collector', 'dealer'];
+
 /** The roles that keep the registry and the centres, and rule on doubtful weighings. */
 export const OFFICE_ROLES = ['dealer', 'factory'];
 

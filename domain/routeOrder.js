@@ -1,4 +1,5 @@
 import { sumOf } from './decimal.js';
+import { toRadians } from './geo.js';
 
 export const isLocated = (place) => typeof place?.lat === 'number' && typeof place.lng === 'number';
 
@@ -12,7 +13,7 @@ export const orderStops = (start, stops) => {
   let here = isLocated(start) ? start : waiting[0];
   while (waiting.length > 0) {
     // Over a district the earth is flat enough, once longitude is scaled to the latitude.
-    const scale = Math.cos((here.lat * Math.PI) / 180);
+    const scale = Math.cos(toRadians(here.lat));
     let nearest = 0;
     let least = Infinity;
     for (let index = 0; index < waiting.length; index += 1) {

@@ -1,3 +1,4 @@
+import compareText from './compareText.js';
 import { expectedStops } from './routeOrder.js';
 
 /** Whose routes an account may plan at a centre: a collector's own, or else everyone's, the dealer's last. */
@@ -17,7 +18,7 @@ const stopIdsOf = (routes) => new Set(routes.flatMap(({ stopIds }) => stopIds));
 export const planOf = ({ date, center, collectorId }, { routes, requests, notices }) => {
   const atCenter = routes
     .filter((route) => route.centerId === center.id && route.date === date)
-    .sort((a, b) => (a.id < b.id ? -1 : 1));
+    .sort((a, b) => compareText(a.id, b.id));
   const routesOf = (id) => {
     const own = atCenter.filter((route) => route.collectorId === id);
     return own.length > 0 ? own : atCenter.filter((route) => !route.collectorId);

@@ -2,7 +2,7 @@ import svgpath from 'svgpath';
 import * as z from 'zod';
 import { field } from './fields.js';
 
-export const MAX_SIGNATURE_LENGTH = 100_000;
+const MAX_SIGNATURE_LENGTH = 100_000;
 
 // In the drawing's own units, which are points on a pad. A tap leaves less than this.
 const LEAST_INK = 5;

@@ -1,9 +1,10 @@
+import compareText from './compareText.js';
 import { threadIdOf } from './records/messages.js';
 import { isGrower } from './roles.js';
 
 export const isUnread = (message, user) => message.senderId !== user.id && !message.readAt;
 
-const newestFirst = (a, b) => (`${a.at} ${a.id}` < `${b.at} ${b.id}` ? 1 : -1);
+const newestFirst = (a, b) => compareText(b.at, a.at) || compareText(b.id, a.id);
 
 /** The people whom an account's own records let it write to, as { id, growerId, otherId, name, role }. */
 export const contactsOf = (user, { users, services, requests, lands }) => {

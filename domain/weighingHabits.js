@@ -1,4 +1,5 @@
 import { MINUTE_MS, addDays, dayOf, monthOfDay } from './calendar.js';
+import compareText from './compareText.js';
 import { countsAsLeaf } from './records/weighings.js';
 
 // What recent weighings say about the next one. docs/weighing.md gives these rules in words.
@@ -19,7 +20,7 @@ export const recentPeriods = (day) => {
   return [month, ...days.filter((earlier) => monthOfDay(earlier) !== month)];
 };
 
-export const newestFirst = (one, other) => Number(one.at < other.at) - Number(one.at > other.at);
+export const newestFirst = (one, other) => compareText(other.at, one.at);
 
 /** A grower's counted weighings, newest first. */
 export const deliveriesOf = (grower, weighings) => {

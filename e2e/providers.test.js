@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addDrainCutting } from './support/forms.js';
 import startWorld from './support/startWorld.js';
 
 test('a provider’s home asks for a first service, which growers see under the business’s name', async (t) => {
@@ -8,12 +9,7 @@ test('a provider’s home asks for a first service, which growers see under the 
   for (const { id } of await api.list('/services')) await api.delete(`/services/${id}`);
 
   const provider = await open({ as: 'provider' });
-  await provider.button('providers.add').click();
-  await provider.field('providers.serviceName').fill('Drain cutting');
-  await provider.field('providers.price').fill('4,500');
-  await provider.field('providers.unit').fill('day');
-  await provider.page.getByRole('checkbox', { name: 'Thu' }).click();
-  await provider.button('common.save').click();
+  await addDrainCutting(provider);
   await provider.button('providers.business').click();
   await provider.goOffline();
   await provider.field('providers.businessName').fill('Hill Drains');

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, today } from '../domain/calendar.js';
 import { PICTURE } from '../server/test/support/inspecting.js';
+import { addDrainCutting } from './support/forms.js';
 import startWorld from './support/startWorld.js';
 
 // Matched whole, as 'Not yet acknowledged' holds the same word.
@@ -88,12 +89,7 @@ test('a provider lists a service, and a grower of that district asks for it', as
   const { server, open } = await startWorld(t);
   const provider = await open({ as: 'provider' });
   await provider.tab('Services').click();
-  await provider.button('providers.add').click();
-  await provider.field('providers.serviceName').fill('Drain cutting');
-  await provider.field('providers.price').fill('4,500');
-  await provider.field('providers.unit').fill('day');
-  await provider.page.getByRole('checkbox', { name: 'Thu' }).click();
-  await provider.button('common.save').click();
+  await addDrainCutting(provider);
   await provider.showing('Drain cutting').waitFor();
   await provider.allSent();
 

@@ -1,12 +1,11 @@
 import { inBookOrder } from '../bookNumbers.js';
+import compareText from '../compareText.js';
 import { minus, sumOf } from '../decimal.js';
 import { earningsFromWeighings } from './earnings.js';
 
 const NO_LEAF = { kg: 0, waitingKg: 0, amountLkr: 0 };
 
-const byId = (a, b) => (a.id < b.id ? -1 : 1);
-
-const byTime = (a, b) => (a.at === b.at ? byId(a, b) : Number(a.at > b.at) - Number(a.at < b.at));
+const byTime = (a, b) => compareText(a.at, b.at) || compareText(a.id, b.id);
 
 /**
  * One factory's month, a line for each grower in book order: the earnings, and in `settledKg` and

@@ -4,7 +4,7 @@ import LANGUAGES from '../languages.js';
 import Problem from '../Problem.js';
 
 /** What a grower's record takes from their account, once they have one. */
-export const OWN_DETAILS = ['name', 'phone', 'language', 'district'];
+const OWN_DETAILS = ['name', 'phone', 'language', 'district'];
 
 export const ownDetailsOf = (account) =>
   Object.fromEntries(OWN_DETAILS.map((name) => [name, account[name]]));

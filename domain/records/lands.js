@@ -3,15 +3,7 @@ import { choice, decimal, derived, district, identifier, instant, text } from '.
 import Problem from '../Problem.js';
 import { changedFields } from '../sameValue.js';
 
-export const TENURES = [
-  'owned',
-  'co_owned',
-  'state_grant',
-  'state_permit',
-  'leased',
-  'temple',
-  'other',
-];
+const TENURES = ['owned', 'co_owned', 'state_grant', 'state_permit', 'leased', 'temple', 'other'];
 
 /** Whether the grower has yet to ask for, or ask again for, an inspection. */
 export const maySubmit = ({ verification }) => ['draft', 'rejected'].includes(verification);

@@ -18,7 +18,7 @@ import { parseFields } from '../parseFields.js';
 import { photoUrls } from '../photos.js';
 import { checkMove, isOpenRequest, movedTo, STATUSES } from '../requestStatus.js';
 
-export const SCHEMES = ['replanting', 'new_planting', 'infilling', 'irrigation', 'fertilizer'];
+const SCHEMES = ['replanting', 'new_planting', 'infilling', 'irrigation', 'fertilizer'];
 
 /** The fields of each kind's `payload`. */
 export const payloadFields = {

@@ -1,6 +1,6 @@
 import { choice, day, derived, identifier, list, ref } from '../fields.js';
 
-export const MAX_STOPS = 2000;
+const MAX_STOPS = 2000;
 
 export default {
   name: 'routes',

@@ -12,3 +12,13 @@ export const pick = async ({ page, t }, key, name) => {
 /** A button of the open sheet. */
 export const inSheet = ({ page, t }, key) =>
   page.getByRole('dialog').getByRole('button', { name: t(key), exact: true });
+
+/** Adds a provider's service, offered on Thursdays. */
+export const addDrainCutting = async (provider) => {
+  await provider.button('providers.add').click();
+  await provider.field('providers.serviceName').fill('Drain cutting');
+  await provider.field('providers.price').fill('4,500');
+  await provider.field('providers.unit').fill('day');
+  await provider.page.getByRole('checkbox', { name: 'Thu' }).click();
+  await provider.button('common.save').click();
+};

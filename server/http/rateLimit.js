@@ -2,7 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import Problem from '../../domain/Problem.js';
 
 /** For each account, and for each address before sign-in: far above a busy office or a whole village. */
-export const CALLS_PER_MINUTE = 6000;
+const CALLS_PER_MINUTE = 6000;
 
 const NO_HEADERS = {
   'x-ratelimit-limit': false,

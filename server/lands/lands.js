@@ -3,7 +3,7 @@ import channel from '../store/channel.js';
 import defineResource from '../store/defineResource.js';
 
 /** Notes where a grower holds land, which decides whose services and which inspectors they see. */
-export const refreshLandDistricts = async (tx, growerId) => {
+const refreshLandDistricts = async (tx, growerId) => {
   const held = await tx.find('lands', { growerId });
   const landDistricts = [...new Set(held.map(({ district }) => district))].sort();
   await tx.update('growers', growerId, { landDistricts });

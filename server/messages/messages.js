@@ -1,3 +1,4 @@
+import { notAfter } from '../../domain/calendar.js';
 import Problem from '../../domain/Problem.js';
 import messages, { ADVISER_ROLES, threadIdOf } from '../../domain/records/messages.js';
 import channel from '../store/channel.js';
@@ -30,7 +31,7 @@ const address = async ({ tx, actor, record, clockWrong }) => {
     otherName: other.name,
     otherRole: other.role,
     // A wrong clock must not put a message out of order for good.
-    at: clockWrong || record.at > tx.now ? tx.now : record.at,
+    at: clockWrong ? tx.now : notAfter(record.at, tx.now),
   };
 };
 

@@ -1,6 +1,7 @@
 import { spanOfMonth } from '../../domain/calendar.js';
 import { totalEarnings } from '../../domain/money/earnings.js';
 import { totalPayouts } from '../../domain/money/ledger.js';
+import { CARRIER_ROLES } from '../../domain/roles.js';
 import { draftRun } from './runs.js';
 
 /** The people in the field whose phones may still hold weighings that the server lacks. */
@@ -16,7 +17,7 @@ const findUnsynced = async (reader, factoryId, month) => {
     .leftJoin('emptiedQueues', 'emptiedQueues.userId', 'users.id')
     .select(['id', 'name', 'phone', 'at as lastSyncAt'])
     .where((eb) => eb.and({ factoryId, status: 'active', deleted: 0 }))
-    .where('role', 'in', ['collector', 'dealer'])
+    .where('role', 'in', CARRIER_ROLES)
     .where('centerIds', '!=', '[]')
     .orderBy('name')
     .execute();

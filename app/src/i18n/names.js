@@ -8,6 +8,10 @@ export const compareNames = (one, other) => collator.compare(one, other);
 export const sortByName = (items, nameOf = (item) => item.name) =>
   [...items].sort((one, other) => compareNames(nameOf(one), nameOf(other)));
 
+/** Records as a field's options, in order of name. */
+export const optionsByName = (records) =>
+  sortByName(records).map(({ id, name }) => ({ value: id, label: name }));
+
 /**
  * A search over some items, which keeps those whose texts hold every word typed. The texts are
  * prepared at the first search, and not again for each letter.

@@ -5,7 +5,7 @@ import RecordForm from '../../components/form/RecordForm';
 import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 import { useT } from '../../i18n';
-import { sortByName } from '../../i18n/names';
+import { optionsByName } from '../../i18n/names';
 import { useAccount, useRecords } from '../../redux/hooks';
 
 const BagFormScreen = ({ navigation, route }) => {
@@ -13,7 +13,7 @@ const BagFormScreen = ({ navigation, route }) => {
   const id = route.params?.id;
   const account = useAccount();
   const { records: bags } = useRecords('bags');
-  const centers = sortByName(useRecords('centers').records.filter((one) => worksAt(account, one)));
+  const centers = useRecords('centers').records.filter((one) => worksAt(account, one));
 
   const checkNumber = (input) => {
     const key = searchKey(input.label ?? '');
@@ -44,7 +44,7 @@ const BagFormScreen = ({ navigation, route }) => {
         <SelectField
           name='centerId'
           label={t('bags.center')}
-          options={centers.map((center) => ({ value: center.id, label: center.name }))}
+          options={optionsByName(centers)}
           optional
         />
       )}

@@ -1,3 +1,4 @@
+import { CARRIER_ROLES } from '@tea-grower/domain/roles';
 import { StyleSheet } from 'react-native';
 import Notice from '../../components/Notice';
 import RecordList from '../../components/RecordList';
@@ -12,7 +13,6 @@ import CancelButton from '../weighing/CancelButton';
 import LinkedBags from '../weighing/LinkedBags';
 import useLorryCheck from './useLorryCheck';
 
-const CARRIERS = ['collector', 'dealer'];
 const SEARCH = { textsOf: (user) => user.name };
 
 const Check = ({ collector, navigation }) => {
@@ -62,7 +62,7 @@ const LorryCheckScreen = ({ navigation, route }) => {
       title={t('bags.check.whose')}
       search={SEARCH}
       records={sortByName(
-        users.filter(({ role, status }) => CARRIERS.includes(role) && status !== 'pending'),
+        users.filter(({ role, status }) => CARRIER_ROLES.includes(role) && status !== 'pending'),
       )}
       loading={loading}
       emptyIcon='truck-outline'

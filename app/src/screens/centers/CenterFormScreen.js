@@ -1,3 +1,4 @@
+import { CARRIER_ROLES } from '@tea-grower/domain/roles';
 import MultiSelectField from '../../components/form/MultiSelectField';
 import RecordForm from '../../components/form/RecordForm';
 import SelectField from '../../components/form/SelectField';
@@ -32,7 +33,7 @@ const StaffFields = () => {
       <MultiSelectField
         name='collectorIds'
         label={t('centers.collectors')}
-        options={optionsOf(['collector', 'dealer'])}
+        options={optionsOf(CARRIER_ROLES)}
         emptyHint={t('centers.noCollectors')}
         optional
       />

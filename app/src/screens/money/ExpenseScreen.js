@@ -5,7 +5,7 @@ import RecordForm from '../../components/form/RecordForm';
 import SelectField from '../../components/form/SelectField';
 import TextField from '../../components/form/TextField';
 import { useT } from '../../i18n';
-import { sortByName } from '../../i18n/names';
+import { optionsByName } from '../../i18n/names';
 import { useRecords } from '../../redux/hooks';
 
 const ExpenseScreen = ({ route }) => {
@@ -29,7 +29,7 @@ const ExpenseScreen = ({ route }) => {
         <SelectField
           name='landId'
           label={t('money.land')}
-          options={sortByName(lands).map(({ id, name }) => ({ value: id, label: name }))}
+          options={optionsByName(lands)}
           optional
         />
       )}

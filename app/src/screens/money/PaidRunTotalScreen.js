@@ -5,19 +5,17 @@ import NumberField from '../../components/form/NumberField';
 import useDomainForm from '../../components/form/useDomainForm';
 import Notice from '../../components/Notice';
 import { useT } from '../../i18n';
-import { useApi, useSyncNow } from '../../redux/hooks';
+import useCommand from '../accounts/useCommand';
 import MonthField from './MonthField';
 
 const PaidRunTotalScreen = ({ navigation }) => {
   const t = useT();
-  const api = useApi();
-  const syncNow = useSyncNow();
+  const command = useCommand();
   const form = useDomainForm({
     fields: paidRunFields,
     initial: { month: addMonths(thisMonth(), -1) },
     onSubmit: async (paid) => {
-      await api.post('/payouts/recover', paid);
-      await syncNow();
+      await command('/payouts/recover', paid);
       navigation.goBack();
     },
   });

@@ -1,7 +1,7 @@
 import { inBookOrder } from '@tea-grower/domain/bookNumbers';
 import cachedBy from '@tea-grower/domain/cachedBy';
 import { useMemo } from 'react';
-import { sortByName } from '../../i18n/names';
+import { optionsByName, sortByName } from '../../i18n/names';
 import { useRecords } from '../../redux/hooks';
 
 const sorted = cachedBy(inBookOrder);
@@ -17,7 +17,7 @@ export default () => {
     listed: sorted(listed),
     records,
     centers,
-    centerOptions: centers.map(({ id, name }) => ({ value: id, label: name })),
+    centerOptions: optionsByName(centers),
     centerNameOf: ({ centerId }) => centers.find(({ id }) => id === centerId)?.name,
   };
 };

@@ -11,7 +11,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import toast from '../../components/toast';
 import { useT } from '../../i18n';
-import { sortByName } from '../../i18n/names';
+import { optionsByName } from '../../i18n/names';
 import { useAccount, useApi, useRecords, useSyncNow } from '../../redux/hooks';
 import pickSpreadsheet from '../../services/pickSpreadsheet';
 import ImportPreview from './ImportPreview';
@@ -70,7 +70,7 @@ const ImportForm = ({ centers, initialCenterId, onDone }) => {
       <SelectField
         name='centerId'
         label={t('registryImport.center')}
-        options={centers.map(({ id, name }) => ({ value: id, label: name }))}
+        options={optionsByName(centers)}
       />
       {previewed ? (
         <ImportPreview name={previewed.file.name} report={previewed.report} />
@@ -93,7 +93,7 @@ const ImportScreen = ({ navigation, route }) => {
   const t = useT();
   const account = useAccount();
   const { records, loading } = useRecords('centers');
-  const centers = sortByName(records.filter((center) => worksAt(account, center)));
+  const centers = records.filter((center) => worksAt(account, center));
   if (centers.length === 0) {
     return (
       <Screen title={t('registryImport.title')}>

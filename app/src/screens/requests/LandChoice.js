@@ -1,6 +1,6 @@
 import SelectField from '../../components/form/SelectField';
 import { useT } from '../../i18n';
-import { sortByName } from '../../i18n/names';
+import { optionsByName } from '../../i18n/names';
 import { useRecords } from '../../redux/hooks';
 
 /** One of the grower's lands. An optional choice is left out while they have none. */
@@ -9,7 +9,7 @@ const LandChoice = (props) => {
   const { records } = useRecords('lands');
   const { optional } = props;
   if (optional && records.length === 0) return null;
-  const options = sortByName(records).map(({ id, name }) => ({ value: id, label: name }));
+  const options = optionsByName(records);
   return <SelectField name='landId' label={t('requests.land')} options={options} {...props} />;
 };
 

@@ -1,4 +1,5 @@
 import { addMonths, thisMonth, today } from '@tea-grower/domain/calendar';
+import compareText from '@tea-grower/domain/compareText';
 import requests from '@tea-grower/domain/records/requests';
 import { isOpenRequest } from '@tea-grower/domain/requestStatus';
 import { isGrower } from '@tea-grower/domain/roles';
@@ -10,7 +11,7 @@ export const monthsAround = (back, ahead) =>
   Array.from({ length: back + ahead + 1 }, (_, index) => addMonths(thisMonth(), index - back));
 
 const soonestFirst = (list) =>
-  list.sort((a, b) => (requests.shelf(a) < requests.shelf(b) ? -1 : 1));
+  list.sort((a, b) => compareText(requests.shelf(a), requests.shelf(b)));
 
 /**
  * Open requests, soonest first, then finished ones. Finished collections are history: a grower gets

@@ -4,7 +4,7 @@ import Chips from '../../components/Chips';
 import Empty from '../../components/Empty';
 import Screen from '../../components/Screen';
 import { useT } from '../../i18n';
-import { sortByName } from '../../i18n/names';
+import { optionsByName, sortByName } from '../../i18n/names';
 import { useRecords, useSetting } from '../../redux/hooks';
 import Forecast from './Forecast';
 
@@ -14,7 +14,7 @@ const WeatherScreen = ({ navigation }) => {
   const [chosenId, choose] = useSetting('weatherLandId');
   const lands = sortByName(records);
   const land = lands.find(({ id }) => id === chosenId) ?? lands[0];
-  const options = lands.map(({ id, name }) => ({ value: id, label: name }));
+  const options = optionsByName(lands);
   return (
     <Screen
       title={t('weather.weather')}

@@ -1,27 +1,3 @@
-export default {
-  Ratnapura: 'Ratnapura',
-  Galle: 'Galle',
-  Matara: 'Matara',
-  Kalutara: 'Kalutara',
-  Kegalle: 'Kegalle',
-  Kandy: 'Kandy',
-  Matale: 'Matale',
-  'Nuwara Eliya': 'Nuwara Eliya',
-  Badulla: 'Badulla',
-  Hambantota: 'Hambantota',
-  Colombo: 'Colombo',
-  Kurunegala: 'Kurunegala',
-  Monaragala: 'Monaragala',
-  Gampaha: 'Gampaha',
-  Jaffna: 'Jaffna',
-  Kilinochchi: 'Kilinochchi',
-  Mannar: 'Mannar',
-  Vavuniya: 'Vavuniya',
-  Mullaitivu: 'Mullaitivu',
-  Batticaloa: 'Batticaloa',
-  Ampara: 'Ampara',
-  Trincomalee: 'Trincomalee',
-  Puttalam: 'Puttalam',
-  Anuradhapura: 'Anuradhapura',
-  Polonnaruwa: 'Polonnaruwa',
-};
+import DISTRICTS from '@tea-grower/domain/districts';
+
+export default Object.fromEntries(DISTRICTS.map((name) => [name, name]));
