@@ -12,7 +12,7 @@ import { changedFields } from './sameValue.js';
  * and the referred records by field name.
  */
 
-export const actionOf = (kind, op) =>
+const actionOf = (kind, op) =>
   kind.actions && Object.hasOwn(kind.actions, op) ? kind.actions[op] : undefined;
 
 /** The fields that an operation takes. */
@@ -35,10 +35,14 @@ export const parseChange = (kind, { op, fields }, before, now) =>
     ? parseUpdate(kind, before, fields, now)
     : parseFields(inputFieldsOf(kind, op), fields, { now });
 
+const referringFieldsOf = cachedBy((fields) =>
+  entriesOf(fields).filter(([, type]) => type.refersTo),
+);
+
 /** The records that some values point to, as { field, kind, id, unseen }. */
 export const referencesOf = (fields, values) =>
-  entriesOf(fields)
-    .filter(([name, type]) => type.refersTo && typeof values[name] === 'string')
+  referringFieldsOf(fields)
+    .filter(([name]) => typeof values[name] === 'string')
     .map(([name, { refersTo, unseen }]) => ({
       field: name,
       kind: refersTo,
@@ -70,12 +74,12 @@ export const withInitials = (fields, values) => {
  */
 export const applyChange = (kind, { op, id }, values, before, context) => {
   const settle = (draft, earlier) => {
-    const known = { ...context, before: earlier };
+    const known = { before: earlier, ...context };
     const record = { ...draft, ...kind.derive?.(draft, known) };
     kind.check?.(record, known);
     return record;
   };
-  if (op === 'create') return { record: settle(withInitials(kind.fields, { ...values, id })) };
+  if (op === 'create') return { record: settle(withInitials(kind.fields, { id, ...values })) };
   if (op === 'update') return { record: settle({ ...before, ...values }, before) };
   const action = actionOf(kind, op);
   const spawned = action.spawn?.(before, values, context);

@@ -65,8 +65,10 @@ export const unpackRows = (runs) =>
   runs.flatMap(({ count, same, each, steps = {} }) => {
     const instants = Object.entries(steps).map(([name, column]) => [name, fromSteps(column)]);
     const columns = [...Object.entries(each), ...instants];
+    // Copying a blank that has every name is many times quicker than adding names to a copy.
+    const blank = Object.fromEntries([...Object.entries(same), ...columns]);
     return Array.from({ length: count }, (_, index) => {
-      const row = { ...same };
+      const row = { ...blank };
       for (const [name, column] of columns) row[name] = column[index];
       return row;
     });

@@ -40,7 +40,8 @@ export const addStep = async (tx, record, step) => {
 };
 
 /** Links a new weighing to its bags. It never refuses, and with no bags it makes no query. */
-export const linkBags = (tx, weighing) => addStep(tx, weighing, stepOfWeighing(weighing));
+export const linkBags = (tx, weighing) =>
+  weighing.bagIds.length > 0 && addStep(tx, weighing, stepOfWeighing(weighing));
 
 /** Puts a weighing's bags right after it was voided, or its time corrected. */
 export const relinkBags = async (tx, weighing) => {

@@ -4,9 +4,10 @@ import openSqlite from './sqlite.js';
 
 /**
  * Connects to PostgreSQL at `url` if there is one, or else to the SQLite `file`. Beside Kysely's own
- * methods there is `insertRows(trx, table, rows)`, each database's quickest way to add many like rows.
+ * methods there are each database's quickest ways to work in bulk: `insertRows(trx, lots)` adds lots of
+ * like rows, each { table, rows }, and `isAmong(column, values)` is an `in` for any number of values.
  */
 export default ({ url, file }) => {
-  const { dialect, insertRows } = url ? openPostgres(url) : openSqlite(file);
-  return Object.assign(new Kysely({ dialect }), { insertRows });
+  const { dialect, ...bulk } = url ? openPostgres(url) : openSqlite(file);
+  return Object.assign(new Kysely({ dialect }), bulk);
 };

@@ -36,7 +36,7 @@ export const copyToPostgres = async (sqlite, postgres) => {
   await postgres.transaction().execute(async (to) => {
     await sql`truncate ${sql.join(tables.map((table) => sql.table(table)))}`.execute(to);
     for (const table of tables)
-      await copyTable(sqlite, table, (rows) => postgres.insertRows(to, table, rows));
+      await copyTable(sqlite, table, (rows) => postgres.insertRows(to, [{ table, rows }]));
   });
 };
 
@@ -50,7 +50,7 @@ export const copyFromPostgres = async (postgres, sqlite) => {
     sqlite.transaction().execute(async (to) => {
       await to.deleteFrom('installation').execute();
       for (const table of tables)
-        await copyTable(from, table, (rows) => sqlite.insertRows(to, table, rows));
+        await copyTable(from, table, (rows) => sqlite.insertRows(to, [{ table, rows }]));
     }),
   );
 };

@@ -4,12 +4,12 @@ import Problem from '../../domain/Problem.js';
 import { canonicalJson } from '../../domain/sameValue.js';
 import { digest } from '../ids.js';
 
-export const operationsOf = (resource) => ({
+export const operationsOf = cachedBy((resource) => ({
   create: resource.create,
   update: resource.update,
   delete: resource.delete,
   ...resource.actions,
-});
+}));
 
 const inputNamesOf = cachedBy((fields) =>
   Object.keys(fields)
@@ -61,7 +61,7 @@ const workOut = async (context, { kind }, change) => {
     madeAt,
     refs,
   });
-  return { ...outcome, values, refs };
+  return { values, refs, ...outcome };
 };
 
 /**

@@ -1,10 +1,10 @@
-import chunks from '../../domain/chunks.js';
 /** Reads records by kind name, each from the database once. Use one for one request. */
 export default class Reader {
-  constructor(db, resources) {
+  constructor({ db, resources }, known = new Map()) {
     this.db = db;
+    this.isAmong = db.isAmong;
     this.resources = resources;
-    this.known = new Map();
+    this.known = known;
   }
 
   knownOf(kind) {
@@ -15,11 +15,19 @@ export default class Reader {
   /** Fetches many records in one query, ahead of `get`. */
   async preload(kind, ids) {
     const known = this.knownOf(kind);
-    for (const missing of chunks([...new Set(ids)].filter((id) => !known.has(id)))) {
-      const rows = await this.db.selectFrom(kind).selectAll().where('id', 'in', missing).execute();
-      missing.forEach((id) => known.set(id, undefined));
-      rows.forEach((row) => known.set(row.id, this.resources[kind].fromRow(row)));
-    }
+    const missing = [...new Set(ids)].filter((id) => !known.has(id));
+    if (missing.length === 0) return;
+    const query = this.db.selectFrom(kind).selectAll().where(this.isAmong('id', missing));
+    const rows = await query.execute();
+    missing.forEach((id) => known.set(id, undefined));
+    rows.forEach((row) => known.set(row.id, this.resources[kind].fromRow(row)));
+  }
+
+  /** The same for records of any kinds, given as { kind, recordId }. */
+  async preloadEach(wanted) {
+    const idsByKind = {};
+    for (const { kind, recordId } of wanted) (idsByKind[kind] ??= []).push(recordId);
+    for (const [kind, ids] of Object.entries(idsByKind)) await this.preload(kind, ids);
   }
 
   /** The record under an id, even if it is deleted. */

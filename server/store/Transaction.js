@@ -4,17 +4,20 @@ import { changedFields } from '../../domain/sameValue.js';
 import { randomToken } from '../ids.js';
 import Reader from './Reader.js';
 
-const ROWS_AT_ONCE = 2000;
+const ROWS_IN_LOT = 500;
+const LOTS_AT_ONCE = 8;
 
 /**
  * Writes records and publishes them to the feed that phones pull from. Writes are gathered and sent
  * together, before the next query or at the end, so a batch of 300 costs a handful of statements.
  */
 export default class Transaction extends Reader {
-  constructor(trx, resources, seq, insertRows) {
-    super(trx, resources);
-    this.insertRows = insertRows;
+  constructor(store, trx, { seq, epoch }) {
+    super(store);
+    this.db = trx;
+    this.insertRows = store.db.insertRows;
     this.seq = seq;
+    this.epoch = epoch;
     this.now = new Date().toISOString();
     this.writeCount = 0;
     this.unwritten = new Map();
@@ -29,8 +32,8 @@ export default class Transaction extends Reader {
     const record = withInitials(resource.columns, stamped);
     if (before && Object.keys(changedFields(before, record)).length === 0) return before;
     const key = `${kind}/${record.id}`;
-    if (!this.unwritten.has(key))
-      this.unwritten.set(key, { resource, id: record.id, stored: before });
+    const { stored } = this.unwritten.get(key) ?? { stored: before };
+    this.unwritten.set(key, { resource, record, stored });
     this.knownOf(kind).set(record.id, record);
     this.writeCount += 1;
     return record;
@@ -77,27 +80,26 @@ export default class Transaction extends Reader {
   }
 
   /** Numbers a staged record, and adds its row if it is new, and its rows of the feed. */
-  publish({ resource, id, stored }) {
+  publish({ resource, record, stored }) {
     const { name: kind, toRow, channelsOf } = resource;
     this.seq += 1;
     const { seq } = this;
-    const record = { ...this.knownOf(kind).get(id), seq, createdSeq: stored?.createdSeq ?? seq };
-    this.knownOf(kind).set(id, record);
+    Object.assign(record, { seq, createdSeq: stored?.createdSeq ?? seq });
 
     // Its former channels keep a row too, which tells their listeners that it has left their view.
-    const formerChannels = stored ? channelsOf(stored) : [];
-    for (const channel of new Set([...formerChannels, ...channelsOf(record)])) {
-      this.append('feed', { channel, seq, kind, recordId: id });
+    const channels = channelsOf(record);
+    for (const channel of stored ? new Set([...channelsOf(stored), ...channels]) : channels) {
+      this.append('feed', { channel, seq, kind, recordId: record.id });
     }
     if (!stored) this.append(kind, toRow(record));
   }
 
-  async rewrite({ resource, id, stored }) {
+  async rewrite({ resource, record, stored }) {
     const { name: kind, toRow, channelsOf } = resource;
     await this.db
       .updateTable(kind)
-      .set(toRow(changedFields(stored, this.knownOf(kind).get(id))))
-      .where('id', '=', id)
+      .set(toRow(changedFields(stored, record)))
+      .where('id', '=', record.id)
       .execute();
     const formerChannels = channelsOf(stored);
     if (formerChannels.length > 0) {
@@ -113,16 +115,28 @@ export default class Transaction extends Reader {
    * A row is written after the rows that it points to: new ones in the order of the kinds, then
    * edits. While any foreign key is unmet, SQLite searches whole tables for each row that is added.
    */
-  async flush() {
+  async send() {
     const entries = [...this.unwritten.values()];
     this.unwritten.clear();
     entries.forEach((entry) => this.publish(entry));
-    for (const table of new Set([...Object.keys(this.resources), ...this.newRows.keys()])) {
-      for (const chunk of chunks(this.newRows.get(table) ?? [], ROWS_AT_ONCE)) {
-        await this.insertRows(this.db, table, chunk);
-      }
-    }
+    const tables = [...new Set([...Object.keys(this.resources), ...this.newRows.keys()])];
+    const lots = tables.flatMap((table) =>
+      chunks(this.newRows.get(table) ?? [], ROWS_IN_LOT).map((rows) => ({ table, rows })),
+    );
     this.newRows.clear();
+    for (const some of chunks(lots, LOTS_AT_ONCE)) await this.insertRows(this.db, some);
     for (const entry of entries.filter(({ stored }) => stored)) await this.rewrite(entry);
+  }
+
+  /** Starts writing what is gathered, and lets the caller work on. A later flush reports a failure. */
+  async startFlush() {
+    await this.sending;
+    this.sending = this.send();
+    this.sending.catch(() => {});
+  }
+
+  async flush() {
+    await this.startFlush();
+    await this.sending;
   }
 }

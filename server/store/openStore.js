@@ -15,15 +15,15 @@ export default async (location, resources) => {
    */
   const write = (work) =>
     db.transaction().execute(async (trx) => {
-      const { seq } = await trx
+      const head = await trx
         .updateTable('installation')
         .set({ id: 1 })
-        .returning('seq')
+        .returning(['seq', 'epoch'])
         .executeTakeFirstOrThrow();
-      const tx = new Transaction(trx, resources, seq, db.insertRows);
+      const tx = new Transaction({ db, resources }, trx, head);
       const result = await work(tx);
       await tx.flush();
-      if (tx.seq !== seq) await trx.updateTable('installation').set({ seq: tx.seq }).execute();
+      if (tx.seq !== head.seq) await trx.updateTable('installation').set({ seq: tx.seq }).execute();
       return result;
     });
 
@@ -41,7 +41,8 @@ export default async (location, resources) => {
     resources,
     secret,
     write,
-    read: () => new Reader(db, resources),
+    /** Given a committed transaction, it starts from the records as that left them. */
+    read: (tx) => new Reader({ db, resources }, tx?.known),
     close: () => db.destroy(),
   };
 };

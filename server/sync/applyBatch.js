@@ -26,20 +26,15 @@ const checkedChange = (tx, change) => {
     : { ...change, ...parseFields(MADE_AT, change) };
 };
 
-const preloadFor = async (tx, changes) => {
-  const wanted = changes
-    .filter((change) => isWellFormed(tx.resources, change))
-    .flatMap((change) => [
-      change,
-      ...referencesOf(inputFieldsOf(tx.resources[change.kind].kind, change.op), change.fields),
-    ])
-    .filter(({ id }) => ANY_ID.test(id));
-  for (const kind of new Set(wanted.map((record) => record.kind))) {
-    await tx.preload(
-      kind,
-      wanted.filter((record) => record.kind === kind).map(({ id }) => id),
-    );
+const preloadFor = (tx, changes) => {
+  const wanted = [];
+  for (const change of changes.filter((one) => isWellFormed(tx.resources, one))) {
+    const fields = inputFieldsOf(tx.resources[change.kind].kind, change.op);
+    for (const { kind, id } of [change, ...referencesOf(fields, change.fields)]) {
+      if (ANY_ID.test(id)) wanted.push({ kind, recordId: id });
+    }
   }
+  return tx.preloadEach(wanted);
 };
 
 /** Leaf that a suspended collector took before they knew is still the grower's, so it comes in. */
@@ -83,10 +78,14 @@ const startAttempt = (userId, delivery) => {
   };
 };
 
+// The database writes each run of this many changes while the next is being checked.
+const CHANGES_AHEAD = 50;
+
 const applyTogether = (store, attempt, changes) =>
   store.write(async (tx) => {
     await preloadFor(tx, changes);
     for (const [index, change] of changes.entries()) {
+      if (index % CHANGES_AHEAD === 0) await tx.startFlush();
       const { writeCount } = tx;
       try {
         await attempt.perform(tx, change, index);
@@ -95,7 +94,7 @@ const applyTogether = (store, attempt, changes) =>
         attempt.refuse(tx, change, index, error);
       }
     }
-    return attempt.unsaved;
+    return { unsaved: attempt.unsaved, tx };
   });
 
 const applySingly = async (store, attempt, changes, log) => {
@@ -111,15 +110,15 @@ const applySingly = async (store, attempt, changes, log) => {
       });
     }
   }
-  return attempt.unsaved;
+  return { unsaved: attempt.unsaved };
 };
 
 /**
- * Applies queued changes in order, and lists those that were not saved. The batch is one
- * transaction; if a change breaks that, each gets its own, so that the rest still go through.
+ * Applies queued changes in order, and lists those that were `unsaved`. The batch is one
+ * transaction, `tx`; if a change breaks that, each gets its own, so that the rest still go through.
  */
 export default async (store, userId, changes, delivery, log) => {
-  if (changes.length === 0) return [];
+  if (changes.length === 0) return { unsaved: [] };
   try {
     return await applyTogether(store, startAttempt(userId, delivery), changes);
   } catch {

@@ -13,7 +13,7 @@ import { noticeLostEpoch, remembers } from '../store/history.js';
  * "epoch~seq~set", where `set` names a row of `channelSets`, so their length is the same for a
  * dealer with fifty centres.
  */
-export const NOTHING_SEEN = { head: { seq: 0 }, read: {}, leaving: {} };
+const NOTHING_SEEN = { head: { seq: 0 }, read: {}, leaving: {} };
 
 const SET_ID_LENGTH = 12;
 

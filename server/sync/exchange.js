@@ -46,7 +46,7 @@ export default async (store, sender, request, log) => {
 
   // What is resent was made long before this request, so only its own mark says anything.
   const clockWrong = !resent && Math.abs(Date.now() - clock) > CLOCK_TOLERANCE_MS;
-  const unsaved = await applyBatch(
+  const { unsaved, tx } = await applyBatch(
     store,
     sender.id,
     changes,
@@ -56,15 +56,17 @@ export default async (store, sender, request, log) => {
   const unsavedIndexes = new Set(unsaved.map(({ index }) => index));
   const applied = changes.filter((_, index) => !unsavedIndexes.has(index));
 
-  // The head is read before any record, so that nothing sent is older than the cursor claims.
-  const head = await readHead(store.db);
+  // Nothing sent may be older than the cursor claims. So the head is read before any record, or
+  // is the one at which the batch left the records that it knows.
+  const head = tx ? { seq: tx.seq, epoch: tx.epoch } : await readHead(store.db);
   if (isBuyer(sender) && !request.unsent && unsaved.every(({ state }) => state === 'refused')) {
     await noteEmptiedQueue(store, sender.id, head.epoch);
   }
-  const reader = store.read();
+  const reader = store.read(tx);
   const actor = await loadActor(reader, sender.id);
   const touched = touchedBy(reader, applied);
-  const saved = await sortByView(reader, actor, [...touched.values()]);
+  await reader.preloadEach(touched.values());
+  const saved = sortByView(reader, actor, [...touched.values()]);
   const page =
     actor.status === 'active'
       ? await pullPage(reader, actor, since, { limit, head, skip: new Set(touched.keys()) })
@@ -76,13 +78,11 @@ export default async (store, sender, request, log) => {
       .map(({ kind, id, fields }) => [keyOf(kind, id), fields]),
   );
   const show = ({ resource, record }) => resource.show(record, actor);
-  const showWithoutEcho = (entry) => ({
-    ...changedFields(
-      sentFields.get(keyOf(entry.resource.name, entry.record.id)) ?? {},
-      show(entry),
-    ),
-    id: entry.record.id,
-  });
+  const showWithoutEcho = (entry) => {
+    const { resource, record } = entry;
+    const sent = sentFields.get(keyOf(resource.name, record.id)) ?? {};
+    return Object.assign(changedFields(sent, show(entry)), { id: record.id });
+  };
   const locate = ({ resource, record }) => [record.id, resource.kind.shelf?.(record) ?? null];
   // An older app may have no sentence of its own for a code.
   const explain = (result) => ({

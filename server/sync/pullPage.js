@@ -1,4 +1,6 @@
+import { sql } from 'kysely';
 import { readHead } from '../store/history.js';
+import loadRecords from './loadRecords.js';
 
 export const keyOf = (kind, id) => `${kind}/${id}`;
 
@@ -19,11 +21,20 @@ const planWalks = (actor, { head, read, leaving }) => {
   return [...left, ...joined];
 };
 
+// The index by kind leaves out what would make up most of it and gain little: weighings, which are
+// most of their channels, and a grower's own channel, which is short.
+const isIndexed = (channel, kind) => kind && kind !== 'weighings' && !channel.startsWith('grower:');
+const IN_INDEX = sql`kind <> 'weighings' and substr(channel, 1, 7) <> 'grower:'`;
+
 const unread = (db, { channel, after }, head, kind) => {
   const rows = db.selectFrom('feed').where('channel', '=', channel);
-  if (!kind) return rows.where('seq', '>', after).where('seq', '<=', head.seq);
+  if (!isIndexed(channel, kind)) {
+    const ofAllKinds = rows.where('seq', '>', after).where('seq', '<=', head.seq);
+    return kind ? ofAllKinds.where('kind', '=', kind) : ofAllKinds;
+  }
   // As a range of the index by kind. Given `kind = ?`, SQLite reads the whole channel instead.
   return rows
+    .where(IN_INDEX)
     .where((eb) => eb(eb.refTuple('kind', 'seq'), '>', eb.tuple(kind, after)))
     .where((eb) => eb(eb.refTuple('kind', 'seq'), '<=', eb.tuple(kind, head.seq)))
     .orderBy('kind');
@@ -52,14 +63,16 @@ const readFeed = async (db, walks, head, { kind, limit, skip }) => {
         .orderBy('seq')
         .limit(wanted)
         .execute();
-      for (const row of rows) {
-        const key = keyOf(row.kind, row.recordId);
-        const isNew = !skip.has(key);
-        more = isNew && !found.has(key) && found.size >= limit;
-        if (more) break;
-        if (isNew)
-          found.set(key, { ...row, horizon: Math.max(walk.horizon, found.get(key)?.horizon ?? 0) });
-        after = row.seq;
+      for (const { seq, kind: rowKind, recordId } of rows) {
+        const key = keyOf(rowKind, recordId);
+        if (!skip.has(key)) {
+          const earlier = found.get(key);
+          more = !earlier && found.size >= limit;
+          if (more) break;
+          const horizon = Math.max(walk.horizon, earlier?.horizon ?? 0);
+          found.set(key, { channel: walk.channel, seq, kind: rowKind, recordId, horizon });
+        }
+        after = seq;
       }
       more ||= rows.length === wanted;
       if (!more) after = head.seq;
@@ -70,19 +83,13 @@ const readFeed = async (db, walks, head, { kind, limit, skip }) => {
   return { entries: [...found.values()], cursor, more };
 };
 
-/** Sorts records, given as { kind, recordId, horizon }, into those in the account's view and those gone. */
-export const sortByView = async (reader, actor, entries) => {
-  for (const kind of new Set(entries.map((entry) => entry.kind))) {
-    await reader.preload(
-      kind,
-      entries.filter((entry) => entry.kind === kind).map((entry) => entry.recordId),
-    );
-  }
+/** Sorts loaded records, given as { kind, recordId, horizon }, into those in the account's view and those gone. */
+export const sortByView = (reader, actor, entries) => {
   const visible = [];
   const gone = [];
   for (const { kind, recordId, horizon = Infinity } of entries) {
     const resource = reader.resources[kind];
-    const record = await reader.getStored(kind, recordId);
+    const record = reader.knownOf(kind).get(recordId);
     if (!record.deleted && resource.isVisible(record, actor)) visible.push({ resource, record });
     else if (record.createdSeq <= horizon) gone.push({ resource, record });
   }
@@ -100,5 +107,6 @@ export default async (reader, actor, since, { kind, limit, skip = new Set(), hea
     limit,
     skip,
   });
-  return { ...(await sortByView(reader, actor, entries)), cursor, more };
+  await loadRecords(reader, upTo.epoch, entries);
+  return { cursor, more, ...sortByView(reader, actor, entries) };
 };
