@@ -11,10 +11,26 @@ export const findChromium = () => {
   return process.env.CHROMIUM_PATH || [...onPath, ON_MAC].find(existsSync);
 };
 
-/** Starts a headless browser. Playwright's own flags already keep it from calling home. */
-export const launchChromium = async (args = []) => {
+// Playwright's own flags already keep the browser from calling home.
+const launchOptions = (args) => {
   const executablePath = findChromium();
   if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH.');
-  const { chromium } = await import('playwright-core');
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic', ...args] });
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', ...args] };
 };
+
+const playwright = async () => (await import('playwright-core')).chromium;
+
+export const launchChromium = async (args = []) => (await playwright()).launch(launchOptions(args));
+
+// With Playwright's debugger attached, the first exception would have V8 parse the whole app twice
+// more to find its line, which no user's browser does. This keeps the lines from the start.
+const LINES_KEPT = '--js-flags=--no-enable-lazy-source-positions';
+
+/** A browser that keeps what it stores in `folder`. Each context is a process of its own. */
+export const chromiumIn = (folder) => ({
+  newContext: async (options) =>
+    (await playwright()).launchPersistentContext(folder, {
+      ...launchOptions([LINES_KEPT]),
+      ...options,
+    }),
+});

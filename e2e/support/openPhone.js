@@ -2,7 +2,7 @@ import { fromRoot } from '../../scripts/root.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../server/demo/accounts.js';
 import { LANGUAGE_NAMES, translatorFor } from './translations.js';
 
-const PHONE = { viewport: { width: 360, height: 640 }, hasTouch: true };
+export const PHONE = { viewport: { width: 360, height: 640 }, hasTouch: true };
 const PATIENCE_MS = 30_000;
 
 /** Chromium logs every refused or unanswered API call, which the app is meant to handle. */
