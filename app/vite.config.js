@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import classicScript from './web/plugins/classicScript.js';
 import workletsPlugin from './web/plugins/workletsPlugin.js';
 
 const here = (relative) => fileURLToPath(new URL(relative, import.meta.url));
@@ -40,7 +41,7 @@ export default defineConfig({
   root: here('web'),
   cacheDir: here('../node_modules/.cache/vite'),
   logLevel: 'warn',
-  plugins: [workletsPlugin(), installable],
+  plugins: [workletsPlugin(), classicScript(), installable],
   define: { __DEV__: 'false', global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined' },
   resolve: {
     extensions: ['.web.js', '.js', '.mjs', '.json'],
