@@ -1,21 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import theme from '../themes';
 import Button from './Button';
 import Empty from './Empty';
-import scrolling from './scrolling';
+import Rows from './Rows';
 import Text from './Text';
 
 const { colors, space } = theme;
-
-// FlashList would otherwise hold its place and leave a new first row out of sight.
-const SHOW_NEW_ROWS = { disabled: true };
-
-// A phone's default. A browser's is twice that, which doubles the rows drawn at each change.
-const DRAW_AHEAD = 250;
-// Each batch of the first rows costs a layout, and the default is two rows to a batch.
-const FIRST_ROWS = { initialDrawBatchSize: 10 };
 
 const idOf = (record) => record.id;
 
@@ -30,6 +21,8 @@ const inSections = (records, keyOf) => {
 };
 
 const isSection = (item) => item.sectionKey !== undefined;
+
+const typeOf = (item) => (isSection(item) ? 'section' : 'row');
 
 const SectionHeader = ({ sections: { titleOf, totalOf, detailOf }, sectionKey, members }) => {
   // A refused record is listed, but is in no total.
@@ -63,7 +56,8 @@ const List = ({
   emptyHint,
   emptyIcon,
   add,
-  ...props
+  startsAtEnd,
+  ref,
 }) => {
   const [addHeight, setAddHeight] = useState(theme.sizes.button);
   const sectionOf = sections?.keyOf;
@@ -71,23 +65,24 @@ const List = ({
     () => (sectionOf ? inSections(records, sectionOf) : records),
     [records, sectionOf],
   );
+  const keyOfItem = useCallback(
+    (item) => (isSection(item) ? `section ${item.sectionKey}` : keyOf(item)),
+    [keyOf],
+  );
   return (
     <View style={styles.fill}>
-      <FlashList
-        data={items}
-        renderItem={({ item }) =>
+      <Rows
+        items={items}
+        renderItem={(item) =>
           isSection(item) ? <SectionHeader sections={sections} {...item} /> : renderRow(item)
         }
-        keyExtractor={(item) => (isSection(item) ? `section ${item.sectionKey}` : keyOf(item))}
-        getItemType={(item) => (isSection(item) ? 'section' : 'row')}
-        maintainVisibleContentPosition={SHOW_NEW_ROWS}
-        drawDistance={DRAW_AHEAD}
-        overrideProps={FIRST_ROWS}
-        {...scrolling}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={<Empty loading={loading} hint={emptyHint} icon={emptyIcon} />}
-        ListFooterComponent={add ? <View style={{ height: addHeight + space.xxl }} /> : null}
-        {...props}
+        keyOf={keyOfItem}
+        typeOf={typeOf}
+        header={header ? <View style={styles.header}>{header}</View> : null}
+        empty={<Empty loading={loading} hint={emptyHint} icon={emptyIcon} />}
+        footer={add ? <View style={{ height: addHeight + space.xxl }} /> : null}
+        startsAtEnd={startsAtEnd}
+        ref={ref}
       />
       {add && (
         <View

@@ -10,9 +10,6 @@ import Bubble from './Bubble';
 import Composer from './Composer';
 import useThreads from './useThreads';
 
-// A thread opens at its end, and follows new messages while the reader is there.
-const STAY_AT_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-
 /** Marks the messages as read while the screen is in front. */
 const useMarkRead = (messages) => {
   const account = useAccount();
@@ -48,7 +45,7 @@ const ThreadScreen = ({ route: { params } }) => {
         loading={loading}
         emptyHint={t('messages.none')}
         emptyIcon='message-text-outline'
-        maintainVisibleContentPosition={STAY_AT_END}
+        startsAtEnd
         renderRow={(message) => (
           <Bubble message={message} isOwn={message.senderId === account.id} />
         )}

@@ -10,7 +10,7 @@ import { useT } from '../../i18n';
 import theme from '../../themes';
 import DragHandle from './DragHandle';
 
-const middleOf = ({ y, height }) => y + height / 2;
+const middleOf = ({ top, height }) => top + height / 2;
 
 const titleOf = (stop, index) => `${index + 1}. ${stop.grower.name}`;
 
@@ -23,19 +23,13 @@ const StopList = ({ stops, weighedIds, onOpen, onMenu, onMove, ...list }) => {
   const following = useAnimatedStyle(() => ({ transform: [{ translateY: shift.get() }] }));
   const [move] = usePress(onMove);
 
-  const lift = (index) => {
-    const { getLayout, getFirstItemOffset, getAbsoluteLastScrollOffset } = listRef.current;
-    setLifted({
-      index,
-      top: getLayout(index).y + getFirstItemOffset() - getAbsoluteLastScrollOffset(),
-    });
-  };
+  const lift = (index) => setLifted({ index, top: listRef.current.placeOf(index).top });
   const drop = (index, distance) => {
     setLifted(null);
-    const { getLayout } = listRef.current;
-    const droppedAt = middleOf(getLayout(index)) + distance;
+    const { placeOf } = listRef.current;
+    const droppedAt = middleOf(placeOf(index)) + distance;
     const place = stops.filter(
-      (_, other) => other !== index && middleOf(getLayout(other)) < droppedAt,
+      (_, other) => other !== index && middleOf(placeOf(other)) < droppedAt,
     ).length;
     if (place !== index) move(stops[index].id, place);
   };

@@ -1,0 +1,80 @@
+import { useVirtualizer } from '@tanstack/react-virtual';
+import { memo, useCallback, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
+import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
+import scrolling from './scrolling';
+
+// Guesses for the first frame. They decide only how many rows are drawn before any is measured.
+const ROW_HEIGHT = 84;
+const HEADER_HEIGHT = 160;
+const BARS_HEIGHT = 140;
+
+const ROWS_AHEAD = 4;
+const NEAR_END = 120;
+
+const Item = memo(({ item, renderItem }) => renderItem(item));
+
+/** Rows.js for a browser, where FlashList lays the page out three times before it shows a row. */
+const Rows = ({ items, renderItem, keyOf, header, footer, empty, startsAtEnd, ref }) => {
+  const scroller = useRef();
+  const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
+  const scrollMargin = header ? headerHeight : 0;
+  const virtualizer = useVirtualizer({
+    count: items.length,
+    getItemKey: useCallback((index) => keyOf(items[index]), [items, keyOf]),
+    getScrollElement: () => scroller.current,
+    estimateSize: () => ROW_HEIGHT,
+    initialRect: { width: 0, height: Dimensions.get('window').height - BARS_HEIGHT },
+    overscan: useDeferredValue(ROWS_AHEAD, 0),
+    scrollMargin,
+    ...(startsAtEnd && {
+      anchorTo: 'end',
+      followOnAppend: true,
+      scrollEndThreshold: NEAR_END,
+      initialOffset: items.length * ROW_HEIGHT,
+    }),
+  });
+  useImperativeHandle(ref, () => ({
+    placeOf: (index) => {
+      const { start, size } = virtualizer.measurementsCache[index];
+      return { top: start - scroller.current.scrollTop, height: size };
+    },
+  }));
+
+  const drawn = virtualizer.getVirtualItems();
+  const end = scrollMargin + virtualizer.getTotalSize();
+  const undrawn = {
+    paddingTop: (drawn[0]?.start ?? end) - scrollMargin,
+    paddingBottom: end - (drawn.at(-1)?.end ?? end),
+  };
+  return (
+    <ScrollView
+      ref={scroller}
+      {...scrolling}
+      style={styles.scroller}
+      contentContainerStyle={startsAtEnd && styles.atEnd}
+    >
+      {header && (
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          {header}
+        </View>
+      )}
+      <div style={undrawn}>
+        {drawn.map(({ key, index }) => (
+          <div key={key} data-index={index} ref={virtualizer.measureElement}>
+            <Item item={items[index]} renderItem={renderItem} />
+          </div>
+        ))}
+      </div>
+      {items.length === 0 && empty}
+      {footer}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The virtualizer keeps the reader's place itself.
+  scroller: { overflowAnchor: 'none' },
+  atEnd: { marginTop: 'auto' },
+});
+
+export default Rows;
