@@ -1,29 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import { Platform, StyleSheet, View } from 'react-native';
 import { TabContext, useDeclared } from '../components/declared';
 import useIsDesktop from '../components/useIsDesktop';
 import { useAccount } from '../redux/hooks';
 import detachesCovered from './detachesCovered';
-import ScreenBoundary from './ScreenBoundary';
+import Scene from './Scene';
 import TabBar from './TabBar';
 import TABS from './tabs';
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
-const Tab = ({ children }) => {
-  // In a browser a tab that is behind another would still take the keyboard's focus.
-  const isBehind = !useIsFocused() && Platform.OS === 'web';
-  return (
-    <TabContext.Provider value>
-      <View style={[styles.tab, isBehind && styles.behind]}>
-        <ScreenBoundary>{children}</ScreenBoundary>
-      </View>
-    </TabContext.Provider>
-  );
-};
-
-const asTab = ({ children }) => <Tab>{children}</Tab>;
+const asTab = ({ children }) => (
+  <TabContext.Provider value>
+    <Scene>{children}</Scene>
+  </TabContext.Provider>
+);
 
 const drawBar = (props) => <TabBar {...props} />;
 
@@ -46,10 +36,5 @@ const RoleTabs = () => {
     </Navigator>
   );
 };
-
-const styles = StyleSheet.create({
-  tab: { flex: 1 },
-  behind: { visibility: 'hidden' },
-});
 
 export default RoleTabs;

@@ -10,7 +10,7 @@ import detachesCovered from './detachesCovered';
 import firstScreenOf from './firstScreenOf';
 import linkingFor from './linkingFor';
 import RoleTabs from './RoleTabs';
-import ScreenBoundary from './ScreenBoundary';
+import Scene from './Scene';
 import TABS from './tabs';
 
 const { Navigator, Screen } = createStackNavigator();
@@ -23,7 +23,7 @@ const NAVIGATION_THEME = {
 // A card that fills the window scrolls inside itself, and so keeps its footer in view in a browser.
 const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+const asScene = ({ children }) => <Scene>{children}</Scene>;
 
 /** One stack of every screen that this account may open. A task covers the tabs. */
 const Root = () => {
@@ -54,7 +54,7 @@ const Root = () => {
           initialRouteName={first}
           detachInactiveScreens={detachesCovered}
           screenOptions={OPTIONS}
-          screenLayout={guarded}
+          screenLayout={asScene}
         >
           {first === 'Tabs' && (
             <Screen name='Tabs' navigationKey={account.id} component={RoleTabs} />
