@@ -13,3 +13,7 @@ body {
 #root {
   display: flex;
 }
+
+button:enabled:active {
+  opacity: var(--pressed);
+}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import theme from '../themes';
+import styleFrom from '../themes/styleFrom';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -13,20 +14,20 @@ const initialsOf = (name) => {
   return shown.join('').toUpperCase();
 };
 
+const circleOf = styleFrom((size) => ({ width: size, height: size, borderRadius: size }));
+const lettersFor = styleFrom((size) => ({
+  fontSize: size * 0.34,
+  lineHeight: size * 0.6,
+  fontWeight: 'bold',
+}));
+
 /** A person's initials in a circle, or an icon for a thing. */
 const Avatar = ({ name = '', icon, size = theme.sizes.avatar }) => (
-  <View
-    aria-hidden
-    style={[styles.circle, icon && styles.pale, { width: size, height: size, borderRadius: size }]}
-  >
+  <View aria-hidden style={[styles.circle, icon && styles.pale, circleOf(size)]}>
     {icon ? (
       <Icon name={icon} size={size / 2} />
     ) : (
-      <Text
-        variant='fixed'
-        color='ground'
-        style={[styles.initials, { fontSize: size * 0.34, lineHeight: size * 0.6 }]}
-      >
+      <Text variant='fixed' color='ground' style={lettersFor(size)}>
         {initialsOf(name)}
       </Text>
     )}
@@ -36,7 +37,6 @@ const Avatar = ({ name = '', icon, size = theme.sizes.avatar }) => (
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', backgroundColor: theme.colors.muted },
   pale: { backgroundColor: theme.colors.card },
-  initials: { fontWeight: 'bold' },
 });
 
 export default Avatar;

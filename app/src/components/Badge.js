@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import theme from '../themes';
-import tones from '../themes/tones';
+import tones, { tinted } from '../themes/tones';
 import Icon from './Icon';
 import Text from './Text';
 
 /** A status as an icon and a word. `tone` is info, good, waiting or error. */
 const Badge = ({ label, tone = 'info', icon = tones[tone].icon, style }) => (
-  <View style={[styles.badge, { backgroundColor: tones[tone].tint }, style]}>
+  <View style={[styles.badge, tinted(tone), style]}>
     <Icon name={icon} color={tones[tone].color} size={16} />
     <Text variant='small' color={tones[tone].color} style={styles.label}>
       {label}

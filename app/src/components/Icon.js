@@ -1,15 +1,25 @@
-import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
+import GLYPHS from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import { StyleSheet } from 'react-native';
 import theme from '../themes';
+import styleFrom from '../themes/styleFrom';
+import BareText from './bare/Text';
+import { colored } from './Text';
+
+const sized = styleFrom((fontSize) => ({ fontSize }));
 
 /** A Material Design icon. It is decoration: the control around it carries the label. */
 const Icon = ({ name, color = 'ink', size = theme.sizes.icon, style }) => (
-  <MaterialDesignIcons
-    name={name}
-    size={size}
-    color={theme.colors[color]}
-    style={style}
+  <BareText
     aria-hidden
-  />
+    allowFontScaling={false}
+    style={[styles.icon, sized(size), colored(color), style]}
+  >
+    {String.fromCodePoint(GLYPHS[name] ?? GLYPHS.help)}
+  </BareText>
 );
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'MaterialDesignIcons', fontWeight: 'normal', userSelect: 'none' },
+});
 
 export default Icon;

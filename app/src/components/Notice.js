@@ -1,18 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import theme from '../themes';
-import tones from '../themes/tones';
+import tones, { tinted } from '../themes/tones';
 import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
 
 /** A banner that explains or warns. `action` is `{ label, onPress }`: the remedy, if there is one. */
 const Notice = ({ message, title, tone = 'info', icon = tones[tone].icon, action, style }) => {
-  const { color, tint } = tones[tone];
+  const { color } = tones[tone];
   return (
-    <View
-      role={tone === 'error' ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: tint }, style]}
-    >
+    <View role={tone === 'error' ? 'alert' : 'status'} style={[styles.notice, tinted(tone), style]}>
       <View style={styles.line}>
         <Icon name={icon} color={color} />
         <View style={styles.words}>

@@ -1,14 +1,10 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import theme from '../themes';
+import Pressable from './bare/Pressable';
 
 /** Anything that can be tapped: large enough for a thumb, with a role, and dimmed while pressed. */
 const Touchable = ({ role = 'button', label, style, ...props }) => (
-  <Pressable
-    role={role}
-    aria-label={label}
-    style={({ pressed }) => [styles.target, style, pressed && theme.pressed]}
-    {...props}
-  />
+  <Pressable role={role} aria-label={label} style={[styles.target, style]} {...props} />
 );
 
 const styles = StyleSheet.create({

@@ -10,7 +10,13 @@ import formatNumber from './formatNumber';
 const i18n = new I18n({ en: { ...en }, si: { ...si }, ta: { ...ta } });
 
 const createTranslator = (language) => {
-  const t = (key, values) => i18n.t(key, { ...values, locale: language });
+  const translate = (key, values) => i18n.t(key, { ...values, locale: language });
+  const plain = new Map();
+  const t = (key, values) => {
+    if (values) return translate(key, values);
+    if (!plain.has(key)) plain.set(key, translate(key));
+    return plain.get(key);
+  };
   // Lists call these for every row, so they fill a pattern that is looked up once.
   const withUnit = (key) => {
     const pattern = t(key, { value: '#' });

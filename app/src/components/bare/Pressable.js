@@ -1,0 +1,8 @@
+import { Pressable as NativePressable } from 'react-native';
+import theme from '../../themes';
+
+const Pressable = ({ style, ...props }) => (
+  <NativePressable style={({ pressed }) => [style, pressed && theme.pressed]} {...props} />
+);
+
+export default Pressable;
