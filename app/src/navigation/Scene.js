@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform, StyleSheet, View } from 'react-native';
+import Gate from '../redux/Gate';
 import ScreenBoundary from './ScreenBoundary';
 
 /**
@@ -7,10 +8,12 @@ import ScreenBoundary from './ScreenBoundary';
  * scrolling, but takes no focus and costs no styling.
  */
 const Scene = ({ children }) => {
-  const isCovered = !useIsFocused() && Platform.OS === 'web';
+  const isCovered = !useIsFocused();
   return (
-    <View style={[styles.scene, isCovered && styles.covered]}>
-      <ScreenBoundary>{children}</ScreenBoundary>
+    <View style={[styles.scene, isCovered && Platform.OS === 'web' && styles.covered]}>
+      <Gate isShut={isCovered}>
+        <ScreenBoundary>{children}</ScreenBoundary>
+      </Gate>
     </View>
   );
 };

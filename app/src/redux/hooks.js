@@ -4,6 +4,7 @@ import { verbsOf } from '../api/createApi';
 import watchRecords from '../sync/watchRecords';
 import { clientFor } from './connect';
 import ConnectionContext from './ConnectionContext';
+import { GateContext } from './Gate';
 import { selectAccountKey } from './sessionSlice';
 import { remembered, selectServerAddress } from './settingsSlice';
 
@@ -11,6 +12,7 @@ import { remembered, selectServerAddress } from './settingsSlice';
 const NO_RECORDS = { records: [], listed: [], loading: true };
 const NO_STATUS = { online: true, syncing: false, waiting: 0, attention: 0, progress: null };
 const NO_ENTRIES = [];
+const noRecords = () => NO_RECORDS;
 const neverChanges = () => () => {};
 
 const useEngine = () => useContext(ConnectionContext)?.engine;
@@ -46,7 +48,12 @@ export const useRecords = (kind, period) => {
     () => engine && watchRecords(engine.replica, kind, periods),
     [engine, kind, periods],
   );
-  return useEngineValue(read, NO_RECORDS);
+  const pass = useContext(GateContext);
+  const subscribe = useCallback(
+    (listener) => engine?.replica.subscribe(() => pass(listener)),
+    [engine, pass],
+  );
+  return useSyncExternalStore(subscribe, read || noRecords);
 };
 
 export const useRecord = (kind, id, period) => {

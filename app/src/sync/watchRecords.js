@@ -6,14 +6,31 @@ const NONE = [];
 
 const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
-const compose = ([atHand, ...shelves], overlaid, belongs) => {
-  const stored = atHand.filter(belongs).concat(...shelves);
-  if (!overlaid) return { records: stored, listed: stored };
-  const untouched = stored.filter(({ id }) => !overlaid.byId.has(id));
-  const shown = [...overlaid.byId.values()];
-  const withOverlay = (side) =>
-    untouched.concat(shown.map((one) => one[side]).filter((record) => record && belongs(record)));
-  return { records: withOverlay('counted'), listed: withOverlay('listed') };
+/** A view joins its lists when first read: a screen may hold a month that it needs only now and then. */
+const viewOf = ([atHand, ...shelves], overlaid, belongs, loading) => {
+  const unsent = new Map(overlaid?.byId);
+  const made = {};
+  const stored = () => {
+    const all = atHand.filter(belongs).concat(...shelves);
+    return unsent.size === 0 ? all : all.filter(({ id }) => !unsent.has(id));
+  };
+  const withUnsent = (side) => {
+    made.stored ??= stored();
+    if (unsent.size === 0) return made.stored;
+    made[side] ??= made.stored.concat(
+      [...unsent.values()].map((one) => one[side]).filter((record) => record && belongs(record)),
+    );
+    return made[side];
+  };
+  return {
+    loading,
+    get records() {
+      return withUnsent('counted');
+    },
+    get listed() {
+      return withUnsent('listed');
+    },
+  };
 };
 
 /**
@@ -39,7 +56,7 @@ export default (replica, kindName, periods) => {
     const sources = [loading, overlay.of(kindName), ...lists];
     const view = sameItems(sources, seen.sources)
       ? seen.view
-      : { ...compose(lists, overlay.of(kindName), belongs), loading };
+      : viewOf(lists, overlay.of(kindName), belongs, loading);
     seen = { version, sources, view };
     return view;
   };

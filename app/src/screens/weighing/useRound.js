@@ -28,7 +28,7 @@ export default (askedGrowerId) => {
   const changes = useChanges();
   const askedGrower = useGrowerIndex().byId(askedGrowerId);
   const { entry: open, loading, isResumed, begin, edit, cancel, finish } = useEntry(askedGrower);
-  const { records: history } = useRecords('weighings', recentPeriods(useToday()));
+  const history = useRecords('weighings', recentPeriods(useToday()));
   const bags = useBags().byId;
   const [saved, setSaved] = useState(null);
   const isSaving = useRef(false);
@@ -42,8 +42,8 @@ export default (askedGrowerId) => {
   const grower = entry?.grower;
   const { deliveries, remembered } = useMemo(() => {
     if (!grower) return {};
-    const own = deliveriesOf(grower, history);
-    const latest = latestWeighing(history, account.id, new Date().toISOString());
+    const own = deliveriesOf(grower, history.records);
+    const latest = latestWeighing(history.records, account.id, new Date().toISOString());
     return { deliveries: own, remembered: rememberedMeasure(own, latest) };
   }, [grower, history, account.id]);
   const typed = entry && { ...remembered, ...entry.edits };
