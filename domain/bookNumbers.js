@@ -1,4 +1,3 @@
-import cachedBy from './cachedBy.js';
 import compareText from './compareText.js';
 import Problem from './Problem.js';
 import { bookKey } from './search.js';
@@ -67,14 +66,25 @@ export const checkBookNo = ({ id, leafBookNo }, growers) => {
 };
 
 const DIGITS = /\d+/g;
+const PLAIN_NUMBER = /^\d{1,20}$/;
 
-const sortKeyOf = cachedBy(({ leafBookNo }) =>
-  leafBookNo ? bookKey(leafBookNo).replace(DIGITS, (digits) => digits.padStart(20, '0')) : '\uFFFF',
-);
+const padded = (digits) => digits.padStart(20, '0');
+
+const sortKeyOf = (leafBookNo) => {
+  if (!leafBookNo) return '\uFFFF';
+  // Most books are plain numbers, which need none of bookKey's five passes.
+  return PLAIN_NUMBER.test(leafBookNo)
+    ? padded(leafBookNo)
+    : bookKey(leafBookNo).replace(DIGITS, padded);
+};
 
 /** Growers, or rows about them, as their book numbers count, 9 before 10, and last with none. */
 export const inBookOrder = (growers) =>
   growers
-    .map((grower) => [`${sortKeyOf(grower)} ${grower.growerId ?? grower.id}`, grower])
-    .sort(([one], [other]) => compareText(one, other))
-    .map(([, grower]) => grower);
+    .map((grower) => ({
+      grower,
+      key: sortKeyOf(grower.leafBookNo),
+      id: grower.growerId ?? grower.id,
+    }))
+    .sort((one, other) => compareText(one.key, other.key) || compareText(one.id, other.id))
+    .map(({ grower }) => grower);

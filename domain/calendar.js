@@ -6,9 +6,15 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const OFFSET_MS = COLOMBO_OFFSET_MINUTES * MINUTE_MS;
 
+// Writing a date out is slow, and a list's neighbours are mostly of one day.
+let latest = {};
+
 /** The day (YYYY-MM-DD) of an instant given as ISO text, milliseconds or a Date. */
-export const dayOf = (instant) =>
-  new Date(new Date(instant).getTime() + OFFSET_MS).toISOString().slice(0, 10);
+export const dayOf = (instant) => {
+  const start = Math.floor((new Date(instant).getTime() + OFFSET_MS) / DAY_MS) * DAY_MS;
+  if (start !== latest.start) latest = { start, day: new Date(start).toISOString().slice(0, 10) };
+  return latest.day;
+};
 
 export const monthOfDay = (day) => day.slice(0, 7);
 

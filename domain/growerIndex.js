@@ -37,19 +37,26 @@ const matchersFor = (typed) => {
   ].filter(Boolean);
 };
 
-/** Finds growers in a list. The index is made once for each list, so ask for it freely. */
-export default cachedBy((growers) => {
+const byIdIn = cachedBy((growers) => {
   const ids = new Map();
-  const uids = new Map();
   for (const grower of growers) {
     ids.set(grower.id, grower);
     for (const id of grower.formerIds) ids.set(id, grower);
-    if (grower.nfcTagUid) uids.set(normaliseUid(grower.nfcTagUid), grower);
   }
-  uids.delete(null);
+  return ids;
+});
 
-  const byId = (id) => ids.get(id);
-  const byUid = (uid) => uids.get(normaliseUid(uid));
+const byUidIn = cachedBy((growers) => {
+  const tagged = growers.filter(({ nfcTagUid }) => nfcTagUid);
+  const uids = new Map(tagged.map((grower) => [normaliseUid(grower.nfcTagUid), grower]));
+  uids.delete(null);
+  return uids;
+});
+
+/** Finds growers in a list. Each part of the index is made once, when first used, so ask freely. */
+export default cachedBy((growers) => {
+  const byId = (id) => byIdIn(growers).get(id);
+  const byUid = (uid) => byUidIn(growers).get(normaliseUid(uid));
 
   return {
     byId,

@@ -4,29 +4,48 @@ import { toRadians } from './geo.js';
 export const isLocated = (place) => typeof place?.lat === 'number' && typeof place.lng === 'number';
 
 /**
- * Orders stops by nearest neighbour from `start`, with the unlocated ones last. With no position for
- * the start, the first located stop begins the route.
+ * The index of the nearest of some places, which run from south to north, with those from `split`
+ * on no further south than `here`. Of two equally near, the one of lower `rank` wins.
  */
-export const orderStops = (start, stops) => {
-  const waiting = stops.filter(isLocated);
-  const ordered = [];
-  let here = isLocated(start) ? start : waiting[0];
-  while (waiting.length > 0) {
-    // Over a district the earth is flat enough, once longitude is scaled to the latitude.
-    const scale = Math.cos(toRadians(here.lat));
-    let nearest = 0;
-    let least = Infinity;
-    for (let index = 0; index < waiting.length; index += 1) {
-      const north = waiting[index].lat - here.lat;
-      const east = (waiting[index].lng - here.lng) * scale;
+const nearestTo = (here, places, split) => {
+  // Over a district the earth is flat enough, once longitude is scaled to the latitude.
+  const scale = Math.cos(toRadians(here.lat));
+  let nearest;
+  let least = Infinity;
+  const search = (first, step) => {
+    for (let index = first; index >= 0 && index < places.length; index += step) {
+      const { lat, lng, rank } = places[index];
+      const north = lat - here.lat;
+      if (north * north > least) return;
+      const east = (lng - here.lng) * scale;
       const squared = north * north + east * east;
-      if (squared < least) {
+      if (squared < least || (squared === least && rank < places[nearest].rank)) {
         least = squared;
         nearest = index;
       }
     }
-    [here] = waiting.splice(nearest, 1);
-    ordered.push(here);
+  };
+  search(split, 1);
+  search(split - 1, -1);
+  return nearest;
+};
+
+/**
+ * Orders stops by nearest neighbour from `start`, with the unlocated ones last. With no position for
+ * the start, the first located stop begins the route.
+ */
+export const orderStops = (start, stops) => {
+  const located = stops.filter(isLocated);
+  const waiting = located
+    .map(({ lat, lng }, rank) => ({ lat, lng, rank }))
+    .sort((one, other) => one.lat - other.lat);
+  const ordered = [];
+  let here = isLocated(start) ? start : located[0];
+  let split = waiting.filter(({ lat }) => lat < here.lat).length;
+  while (waiting.length > 0) {
+    split = nearestTo(here, waiting, split);
+    [here] = waiting.splice(split, 1);
+    ordered.push(located[here.rank]);
   }
   return [...ordered, ...stops.filter((stop) => !isLocated(stop))];
 };

@@ -11,6 +11,8 @@ import useLedger from './useLedger';
 import WaitingLeaf from './WaitingLeaf';
 import { amountText, bookText, growerTextsOf } from './wording';
 
+const keyOf = ({ growerId }) => growerId;
+
 const LedgerScreen = ({ navigation }) => {
   const t = useT();
   const [month, setMonth] = useState(thisMonth);
@@ -24,7 +26,7 @@ const LedgerScreen = ({ navigation }) => {
       search={{ label: t('money.findGrower'), textsOf: growerTextsOf }}
       records={lines}
       loading={loading}
-      keyOf={({ growerId }) => growerId}
+      keyOf={keyOf}
       emptyHint={t('money.noLeaf')}
       header={
         lines.length > 0 && (
