@@ -3,5 +3,8 @@ import App from '../App';
 import { name } from '../app.json';
 import './fonts.css';
 
+// Left to the first name in another script, the fonts would hold up its list and leave it blank.
+for (const weight of ['normal', 'bold']) document.fonts.load(`${weight} 1rem NotoSans`, 'aකக');
+
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
