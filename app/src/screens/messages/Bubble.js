@@ -14,7 +14,7 @@ const Bubble = ({ message: { id, threadId, text, at, sync }, isOwn }) => {
   const changes = useChanges();
   const sendAgain = () => changes.update('messages', id, { threadId, text });
   return (
-    <View style={[styles.bubble, isOwn ? styles.own : styles.theirs]}>
+    <View testID='message' style={[styles.bubble, isOwn ? styles.own : styles.theirs]}>
       <Text selectable>{text}</Text>
       <Text variant='small' color='muted'>
         {isOwn ? `${t('messages.you')} · ${t.dateTime(at)}` : t.dateTime(at)}

@@ -18,11 +18,14 @@ const useMarkRead = (messages) => {
   const [marked] = useState(() => new Set());
   useEffect(() => {
     if (!isFocused) return;
-    for (const { id } of messages.filter((one) => isUnread(one, account) && !marked.has(one.id))) {
-      marked.add(id);
+    const unread = messages.filter((one) => isUnread(one, account) && !marked.has(one.id));
+    unread.forEach(({ id }) => marked.add(id));
+    // One at a time, so that a reply or a weighing never waits behind them all.
+    const markInTurn = async () => {
       // On a full phone it stays unread, and is tried again at the next visit.
-      changes.act('messages', id, 'read', {}).catch(() => {});
-    }
+      for (const { id } of unread) await changes.act('messages', id, 'read', {}).catch(() => {});
+    };
+    markInTurn();
   }, [messages, isFocused, account, changes, marked]);
 };
 
