@@ -8,13 +8,10 @@ import Row from './Row';
 import SearchBox from './SearchBox';
 import Sheet from './Sheet';
 
-export const nameOf = (record) => record.name;
-
-/** A sheet to search many records and pick one. Mount it to open it. `search(text)` replaces its own. */
+/** A sheet to search many named records and pick one. Mount it to open it. `search(text)` replaces its own. */
 const RecordPicker = ({
   title,
   records,
-  titleOf = nameOf,
   subtitleOf,
   search,
   emptyHint,
@@ -25,8 +22,8 @@ const RecordPicker = ({
   const t = useT();
   const [query, setQuery] = useState('');
   const find = useMemo(
-    () => searchOver(records, (record) => [titleOf(record), subtitleOf?.(record)]),
-    [records, titleOf, subtitleOf],
+    () => searchOver(records, (record) => [record.name, subtitleOf?.(record)]),
+    [records, subtitleOf],
   );
   const noneHint = emptyHint ?? t('shared.form.nothingToChoose');
   return (
@@ -38,11 +35,7 @@ const RecordPicker = ({
         records={search && query.trim() ? search(query) : find(query)}
         emptyHint={records.length > 0 ? t('shared.list.noMatch') : noneHint}
         renderRow={(record) => (
-          <Row
-            title={titleOf(record)}
-            subtitle={subtitleOf?.(record)}
-            onPress={() => onPick(record)}
-          />
+          <Row title={record.name} subtitle={subtitleOf?.(record)} onPress={() => onPick(record)} />
         )}
       />
     </Sheet>

@@ -27,7 +27,6 @@ const Screen = ({
   scroll = true,
   wide,
   blue,
-  scrollRef,
   children,
 }) => {
   const { name } = useRoute();
@@ -49,7 +48,7 @@ const Screen = ({
         </Column>
       </View>
       {scroll ? (
-        <ScrollView ref={scrollRef} {...scrolling} contentContainerStyle={styles.grow}>
+        <ScrollView {...scrolling} contentContainerStyle={styles.grow}>
           {band && (
             <View style={styles.blue}>
               <Column wide={wide} style={styles.onBand}>

@@ -6,10 +6,10 @@ import Line from './Line';
 const { colors, radius, space } = theme;
 
 /** The pale card. `lines` and `total` are `{ label, value, color }`; a falsy line is left out. */
-const SummaryCard = ({ title, badge, lines = [], total, children, style, testID }) => {
+const SummaryCard = ({ title, badge, lines = [], total, children, testID }) => {
   const shown = lines.filter(Boolean);
   return (
-    <View style={[styles.card, style]} testID={testID}>
+    <View style={styles.card} testID={testID}>
       {title ? <Heading>{title}</Heading> : null}
       {badge}
       {shown.map(({ key, ...line }) => (

@@ -5,12 +5,14 @@ import { useT } from '../i18n';
 import theme from '../themes';
 import Text from './Text';
 
-/** The tea shoot, `size` points high, beside the app's name in the interface language. */
-const Wordmark = ({ size = 56 }) => {
+const SIZE = 56;
+
+/** The tea shoot, beside the app's name in the interface language. */
+const Wordmark = () => {
   const t = useT();
   return (
     <View style={styles.row}>
-      <Svg width={size} height={size} viewBox='0 0 100 100' style={styles.mark} aria-hidden>
+      <Svg width={SIZE} height={SIZE} viewBox='0 0 100 100' style={styles.mark} aria-hidden>
         {teaShoot.map((path) => (
           <Path key={path} d={path} fill={theme.colors.ink} fillRule='evenodd' />
         ))}

@@ -1,20 +1,12 @@
 import { useState } from 'react';
 import { useT } from '../../i18n';
 import Button from '../Button';
-import RecordPicker, { nameOf } from '../RecordPicker';
+import RecordPicker from '../RecordPicker';
 import PickerButton from './PickerButton';
 import useField from './useField';
 
 /** The id of one of many `records`, found by searching. */
-const RecordField = ({
-  name,
-  records,
-  titleOf = nameOf,
-  subtitleOf,
-  search,
-  emptyHint,
-  ...frame
-}) => {
+const RecordField = ({ name, records, subtitleOf, ...frame }) => {
   const t = useT();
   const { value, onChange, type, error } = useField(name);
   const [open, setOpen] = useState(false);
@@ -26,7 +18,7 @@ const RecordField = ({
   return (
     <>
       <PickerButton
-        text={chosen && titleOf(chosen)}
+        text={chosen?.name}
         icon='magnify'
         error={error}
         onPress={() => setOpen(true)}
@@ -34,7 +26,7 @@ const RecordField = ({
       />
       {open && (
         <RecordPicker
-          {...{ records, titleOf, subtitleOf, search, emptyHint }}
+          {...{ records, subtitleOf }}
           title={frame.label}
           onPick={({ id }) => choose(id)}
           onClose={() => setOpen(false)}

@@ -6,14 +6,14 @@ import Icon from '../Icon';
 const RADII = [50, 40, 30];
 
 /** An icon in rings, which marks where a screen is waiting for a card. */
-const Ripples = ({ icon, size, color }) => (
+const Ripples = ({ icon, size }) => (
   <View style={[styles.frame, { width: size, height: size }]}>
     <Svg aria-hidden viewBox='0 0 100 100' width={size} height={size} style={styles.rings}>
       {RADII.map((radius) => (
         <Circle key={radius} cx={50} cy={50} r={radius} fill={theme.colors.band} opacity={0.35} />
       ))}
     </Svg>
-    <Icon name={icon} size={size * 0.38} color={color} />
+    <Icon name={icon} size={size * 0.38} />
   </View>
 );
 

@@ -6,7 +6,7 @@ import { buzzWarning } from '../../services/buzz';
 import usePress from '../usePress';
 import { ERASE } from './Keypad';
 
-export const MOST_TYPED = 200;
+const MOST_TYPED = 200;
 
 const afterKey = (text, key) => {
   if (key === ERASE) return text.slice(0, -1);

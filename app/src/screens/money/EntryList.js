@@ -1,13 +1,11 @@
 import { useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { monthOfDay } from '@tea-grower/domain/calendar';
+import { monthOfEntry } from '@tea-grower/domain/leafBook';
 import { totalAmount } from '@tea-grower/domain/money/report';
 import RecordList from '../../components/RecordList';
 import Row from '../../components/Row';
 import { useT } from '../../i18n';
 import newestFirst from './newestFirst';
-
-export const monthOfEntry = ({ date }) => monthOfDay(date);
 
 /** A grower's dated amounts under monthly totals. `describe(entry)` gives a row's title and subtitle. */
 const EntryList = ({ entries, describe, screen, ...list }) => {

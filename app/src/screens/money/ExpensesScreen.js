@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
+import { monthOfEntry } from '@tea-grower/domain/leafBook';
 import { EXPENSE_CATEGORIES } from '@tea-grower/domain/records/expenses';
 import { useT } from '../../i18n';
 import { useRecords } from '../../redux/hooks';
-import EntryList, { monthOfEntry } from './EntryList';
+import EntryList from './EntryList';
 import { details } from './wording';
 
 const ExpensesScreen = ({ navigation }) => {

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import compareText from '@tea-grower/domain/compareText';
 import { thisMonth } from '@tea-grower/domain/calendar';
 import Badge from '../../components/Badge';
 import PeriodStepper from '../../components/PeriodStepper';
@@ -16,7 +17,10 @@ const GrowerLedgerScreen = ({ route: { params }, navigation }) => {
   const { ledger, weighings, loading } = useLedger(month, growerId);
   const grower = useRecord('growers', growerId);
   const [line] = loading ? [] : ledger;
-  const inOrder = useMemo(() => [...weighings].sort((a, b) => (a.at < b.at ? -1 : 1)), [weighings]);
+  const inOrder = useMemo(
+    () => [...weighings].sort((a, b) => compareText(a.at, b.at)),
+    [weighings],
+  );
   return (
     <RecordList
       title={grower?.name ?? weighings[0]?.growerName ?? t('money.ledger')}

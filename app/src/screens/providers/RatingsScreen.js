@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import compareText from '@tea-grower/domain/compareText';
 import RecordList from '../../components/RecordList';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -10,7 +11,10 @@ import Stars from './Stars';
 const RatingsScreen = () => {
   const t = useT();
   const { records, loading } = useRecords('ratings');
-  const newestFirst = useMemo(() => [...records].sort((a, b) => (a.at < b.at ? 1 : -1)), [records]);
+  const newestFirst = useMemo(
+    () => [...records].sort((a, b) => compareText(b.at, a.at)),
+    [records],
+  );
   return (
     <RecordList
       title={t('providers.ratings')}

@@ -2,6 +2,7 @@ import { today } from '@tea-grower/domain/calendar';
 import { sumOf } from '@tea-grower/domain/decimal';
 import { isGrower } from '@tea-grower/domain/roles';
 import { useMemo } from 'react';
+import compareText from '@tea-grower/domain/compareText';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import RecordList from '../../components/RecordList';
@@ -22,7 +23,7 @@ const AvailabilityScreen = ({ navigation }) => {
   const { listed, loading } = useRecords('availability', monthsAround(0, 12));
   const coming = useMemo(() => {
     const from = today();
-    return listed.filter(({ date }) => date >= from).sort((a, b) => (a.date < b.date ? -1 : 1));
+    return listed.filter(({ date }) => date >= from).sort((a, b) => compareText(a.date, b.date));
   }, [listed]);
 
   const renderRow = (notice) => (

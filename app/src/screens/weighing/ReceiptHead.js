@@ -1,3 +1,4 @@
+import { isGrower } from '@tea-grower/domain/roles';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/Badge';
 import Icon from '../../components/Icon';
@@ -17,7 +18,7 @@ const stateOf = ({ sync, voided, review }, isOwn, t) => {
 /** Whose leaf it was, and where the weighing stands. */
 const ReceiptHead = ({ name, weighing }) => {
   const t = useT();
-  const [tone, label] = stateOf(weighing, useAccount().role === 'grower', t);
+  const [tone, label] = stateOf(weighing, isGrower(useAccount()), t);
   const isVoid = tone === 'error';
   return (
     <View style={styles.head}>

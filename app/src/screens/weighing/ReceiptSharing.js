@@ -1,3 +1,4 @@
+import { isGrower } from '@tea-grower/domain/roles';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
@@ -15,7 +16,7 @@ import wordReceipt from './wordReceipt';
 /** Shares or prints a receipt, in the grower's language unless another is chosen. */
 const ReceiptSharing = ({ weighing, monthKg }) => {
   const t = useT();
-  const isOwn = useAccount().role === 'grower';
+  const isOwn = isGrower(useAccount());
   const grower = useGrowerIndex().byId(weighing.growerId);
   const [chosen, choose] = useState(null);
   const language = chosen ?? ((!isOwn && grower?.language) || t.language);

@@ -16,7 +16,7 @@ import LinkedBags from './LinkedBags';
 import { nameOf } from './wordReceipt';
 
 /** A weighing's form, filled in, to put right. `onSave` gets the measure, and the grower if changed. */
-const RetypeWeighing = ({ weighing, subtitle, notice, asksGrower = false, onSave, children }) => {
+const RetypeWeighing = ({ weighing, subtitle, notice, asksGrower = false, onSave }) => {
   const t = useT();
   const [typed, setTyped] = useState(() => typedMeasureOf(weighing));
   const [grower, setGrower] = useState();
@@ -69,7 +69,6 @@ const RetypeWeighing = ({ weighing, subtitle, notice, asksGrower = false, onSave
       isSure={isSure}
       onSave={save}
     >
-      {children}
       {isChoosing && (
         <ScanSheet
           title={t('weighing.changeGrower')}
