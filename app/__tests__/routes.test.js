@@ -10,6 +10,7 @@ test('on a phone, a stop dragged past the next one changes places with it', asyn
   const phone = await renderApp(await startServer(), { as: 'collector' });
   await phone.press('routes.title');
   await screen.findByText('1. Sunil Perera');
+  await screen.findByTestId('drag-1');
   fireGestureHandler(getByGestureTestId('drag-1'), [
     { translationY: 0 },
     { translationY: ROW_HEIGHT * 1.5 },
