@@ -84,8 +84,13 @@ export default class Replica {
   transact(task) {
     return this.#lock(async () => {
       try {
-        if (await this.disk.catchUp(this.#isWanted)) this.#rebuild();
-        this.isOpen = true;
+        if (await this.disk.catchUp(this.isOpen ? this.#isWanted : isAlwaysLoaded)) this.#rebuild();
+        if (!this.isOpen) {
+          // The scale is ready as soon as the growers are here. History follows.
+          this.isOpen = true;
+          this.announce();
+          await this.loadHeld();
+        }
         return await task?.();
       } finally {
         this.announce();

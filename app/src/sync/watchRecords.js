@@ -7,7 +7,7 @@ const NONE = [];
 const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
 /** A view joins its lists when first read: a screen may hold a month that it needs only now and then. */
-const viewOf = ([atHand, ...shelves], overlaid, belongs, loading) => {
+const viewOf = ([atHand, ...shelves], overlaid, belongs, state) => {
   const unsent = new Map(overlaid?.byId);
   const made = {};
   const stored = () => {
@@ -23,7 +23,7 @@ const viewOf = ([atHand, ...shelves], overlaid, belongs, loading) => {
     return made[side];
   };
   return {
-    loading,
+    ...state,
     get records() {
       return withUnsent('counted');
     },
@@ -34,7 +34,7 @@ const viewOf = ([atHand, ...shelves], overlaid, belongs, loading) => {
 };
 
 /**
- * Makes a function that reads `{ records, listed, loading }` for a kind. It returns the same object
+ * Makes a function that reads `{ records, listed, loading, isReading }` for a kind. It returns the same object
  * until one of them changes. The caller holds the periods' shelves.
  */
 export default (replica, kindName, periods) => {
@@ -47,16 +47,16 @@ export default (replica, kindName, periods) => {
     if (seen.version === replica.version) return seen.view;
     const { disk, overlay, isOpen, version } = replica;
     const shelves = isNarrowed ? replica.shelvesIn(kindName, periods) : [];
-    const loading =
-      !isOpen || !disk.meta.firstDownloadDone || shelves.some((name) => !disk.loaded.has(name));
+    const isReading = !isOpen || shelves.some((name) => !disk.loaded.has(name));
+    const loading = isReading || !disk.meta.firstDownloadDone;
     const lists = [folderOf(kindName, AT_HAND), ...shelves].map((name) => {
       const folder = disk.loaded.get(name);
       return folder?.rows.size ? folder.list : NONE;
     });
-    const sources = [loading, overlay.of(kindName), ...lists];
+    const sources = [loading, isReading, overlay.of(kindName), ...lists];
     const view = sameItems(sources, seen.sources)
       ? seen.view
-      : viewOf(lists, overlay.of(kindName), belongs, loading);
+      : viewOf(lists, overlay.of(kindName), belongs, { loading, isReading });
     seen = { version, sources, view };
     return view;
   };

@@ -97,7 +97,8 @@ export default (askedGrowerId) => {
   };
 
   return {
-    loading,
+    // The remembered tare and deduction are in the history, so no form opens before it is read.
+    loading: loading || (Boolean(entry) && history.isReading),
     scanner,
     entry,
     isResumed,

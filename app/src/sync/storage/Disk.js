@@ -1,7 +1,7 @@
 import chunks from '@tea-grower/domain/chunks';
 import Problem from '@tea-grower/domain/Problem';
 import Folder, { EMPTY_PART, partKey } from './Folder.js';
-import { FIRST_META, LAYOUT_VERSION, META, shapeOf } from './layout.js';
+import { DRAFTS, FIRST_META, LAYOUT_VERSION, META, shapeOf } from './layout.js';
 
 const MAX_KEYS = 450;
 
@@ -39,20 +39,15 @@ export default class Disk {
     else this.#partNumbers.delete(name);
   }
 
-  async #read(names) {
-    const numbersOf = (name) => [...(this.#partNumbers.get(name) ?? [])].sort((a, b) => a - b);
-    const keys = names.flatMap((name) => numbersOf(name).map((number) => partKey(name, number)));
+  async #read(name) {
+    const numbers = [...(this.#partNumbers.get(name) ?? [])].sort((a, b) => a - b);
+    const keys = numbers.map((number) => partKey(name, number));
     const groups = await Promise.all(
       chunks(keys, MAX_KEYS).map((group) => this.#storage.getMany(group)),
     );
     const texts = Object.assign({}, ...groups);
-    return names.map((name) => {
-      const stored = numbersOf(name).map((part) => [
-        part,
-        texts[partKey(name, part)] ?? EMPTY_PART,
-      ]);
-      return [name, new Folder(name, shapeOf(name), stored)];
-    });
+    const stored = numbers.map((number) => [number, texts[partKey(name, number)] ?? EMPTY_PART]);
+    return [name, new Folder(name, shapeOf(name), stored)];
   }
 
   /** Reads afresh, and says so, if the store was written by anyone else, such as another tab. */
@@ -64,7 +59,13 @@ export default class Disk {
       const keys = await this.#storage.getAllKeys();
       this.#partNumbers.clear();
       keys.forEach((key) => this.#note(key, true));
-      this.loaded = new Map(await this.#read(this.names().filter(isWanted)));
+      this.loaded = new Map(
+        await Promise.all(
+          this.names()
+            .filter(isWanted)
+            .map((name) => this.#read(name)),
+        ),
+      );
       this.#revision = meta.revision;
     }
     this.meta = meta;
@@ -74,7 +75,8 @@ export default class Disk {
   /** Brings folders into memory. Says whether any was not there yet. */
   async load(names) {
     const missing = [...new Set(names)].filter((name) => !this.loaded.has(name));
-    for (const [name, folder] of await this.#read(missing)) this.loaded.set(name, folder);
+    // One at a time, so that a tap or a scan can come between two of them.
+    for (const name of missing) this.loaded.set(...(await this.#read(name)));
     return missing.length > 0;
   }
 
@@ -110,7 +112,10 @@ export default class Disk {
 
     const written = writes.flatMap(Object.entries);
     written.forEach(([key]) => this.#note(key, true));
-    const emptied = written.filter(([, text]) => text === EMPTY_PART).map(([key]) => key);
+    // Each save empties the drafts, and would wait for the removal of a part that is soon used again.
+    const emptied = written
+      .filter(([key, text]) => text === EMPTY_PART && key !== partKey(DRAFTS, 0))
+      .map(([key]) => key);
     // An empty part that outlives a failed removal does no harm.
     await this.#remove(emptied).catch(() => {});
 
