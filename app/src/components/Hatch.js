@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import theme from '../themes';
@@ -24,4 +25,4 @@ const styles = StyleSheet.create({
   edge: { height: HEIGHT, overflow: 'hidden' },
 });
 
-export default Hatch;
+export default memo(Hatch);

@@ -8,6 +8,7 @@ import { TabContext } from './declared';
 import Hatch from './Hatch';
 import Header from './Header';
 import scrolling from './scrolling';
+import { useIsShown } from './Steps';
 
 const { colors, space } = theme;
 
@@ -35,7 +36,7 @@ const Screen = ({
   const isBlue = Boolean(isTab || band || toolbar);
   return (
     <View
-      testID={`screen-${name}`}
+      testID={useIsShown() ? `screen-${name}` : undefined}
       style={[
         styles.screen,
         { paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import theme from '../../themes';
@@ -22,4 +23,4 @@ const styles = StyleSheet.create({
   rings: { position: 'absolute' },
 });
 
-export default Ripples;
+export default memo(Ripples);

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { useT } from '../../i18n';
 import QrCamera from '../../services/camera/QrCamera';
@@ -6,6 +7,7 @@ import theme from '../../themes';
 import Button from '../Button';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
+import { useIsShown } from '../Steps';
 import Text from '../Text';
 import GrowerResults from './GrowerResults';
 import Ripples from './Ripples';
@@ -53,6 +55,8 @@ export const ScanToggle = ({ scanner }) => (
  */
 const ScanPanel = ({ scanner, title, compact }) => {
   const t = useT();
+  // A receipt does not wait for the camera under it.
+  const isShown = useDeferredValue(useIsShown());
   const { camera, problem } = scanner;
   const refusal = problem && <Notice tone='error' message={t.problem(problem)} />;
   if (scanner.isSearching && !compact) {
@@ -75,7 +79,7 @@ const ScanPanel = ({ scanner, title, compact }) => {
         {camera.isOn && (
           // It stays mounted when refused, to notice a permission given in the settings.
           <View style={[styles.viewfinder, { width: size, height: size }, icon && styles.hidden]}>
-            {scanner.isActive && (
+            {scanner.isActive && isShown && (
               <QrCamera onText={camera.onText} onState={camera.onState} style={styles.fill} />
             )}
           </View>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Notice from '../../components/Notice';
+import { useIsShown } from '../../components/Steps';
 import SummaryCard from '../../components/SummaryCard';
 import { useT } from '../../i18n';
 import theme from '../../themes';
@@ -14,7 +15,7 @@ const Receipt = ({ weighing }) => {
   const t = useT();
   const navigation = useNavigation();
   // The weights are drawn first, and the details a moment later.
-  const isWhole = useDeferredValue(true, false);
+  const isWhole = useDeferredValue(useIsShown(), false);
   const { name, steps, net } = wordWeights(weighing, t);
   const { sync, voided, voidReason, review } = weighing;
   return (
