@@ -13,6 +13,9 @@ export const inPeriods = (shelf, periods) =>
 export default class Replica {
   isOpen = false;
 
+  /** Whether the last try at reading the held shelves failed. */
+  isUnreadable = false;
+
   /** Counts the times that anything here may have changed. */
   version = 0;
 
@@ -134,7 +137,11 @@ export default class Replica {
   /** Inside `transact`: leaves in memory just the shelves that are held. */
   async loadHeld() {
     const wanted = [...this.#holds].flatMap((hold) => this.shelvesIn(hold.kindName, hold.periods));
-    const hasLoaded = await this.disk.load(wanted);
+    const hasLoaded = await this.disk.load(wanted).catch((error) => {
+      this.isUnreadable = true;
+      throw error;
+    });
+    this.isUnreadable = false;
     this.release();
     if (hasLoaded && this.overlay.entries.length > 0) this.#rebuild();
   }

@@ -35,7 +35,7 @@ const viewOf = ([atHand, ...shelves], overlaid, belongs, state) => {
 
 /**
  * Makes a function that reads `{ records, listed, loading, isReading }` for a kind. It returns the same object
- * until one of them changes. The caller holds the periods' shelves.
+ * until one of them changes. `isReading` is the part of `loading` that waits only for the disk. The caller holds the periods' shelves.
  */
 export default (replica, kindName, periods) => {
   const { shelf } = kinds[kindName];
@@ -47,8 +47,9 @@ export default (replica, kindName, periods) => {
     if (seen.version === replica.version) return seen.view;
     const { disk, overlay, isOpen, version } = replica;
     const shelves = isNarrowed ? replica.shelvesIn(kindName, periods) : [];
-    const isReading = !isOpen || shelves.some((name) => !disk.loaded.has(name));
-    const loading = isReading || !disk.meta.firstDownloadDone;
+    const isUnread = !isOpen || shelves.some((name) => !disk.loaded.has(name));
+    const isReading = isUnread && !replica.isUnreadable;
+    const loading = isUnread || !disk.meta.firstDownloadDone;
     const lists = [folderOf(kindName, AT_HAND), ...shelves].map((name) => {
       const folder = disk.loaded.get(name);
       return folder?.rows.size ? folder.list : NONE;

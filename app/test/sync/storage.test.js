@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { addDays, startOfDay, today } from '../../../domain/calendar.js';
 import Folder from '../../src/sync/storage/Folder.js';
 import { shapeOf } from '../../src/sync/storage/layout.js';
+import watchRecords from '../../src/sync/watchRecords.js';
 import startFactory, { syncWell, weigh, weighing, weighMany } from './support/startFactory.js';
 
 /** Copies one real weighing onto each of `days`, straight into the server's store. */
@@ -73,4 +74,42 @@ test('a store written by a newer app is left untouched', async (t) => {
   await assert.rejects(weigh(phone), { code: 'app_outdated' });
   assert.equal((await phone.sync()).code, 'app_outdated');
   assert.deepEqual(values, before);
+});
+
+/** Starts the app on a screen that holds a day, and gives each state that the screen is shown. */
+const statesAtStart = async (phone, day) => {
+  const { replica } = phone.openTab().engine;
+  const [growers, history] = [
+    ['growers', []],
+    ['weighings', [day]],
+  ].map((watched) => watchRecords(replica, ...watched));
+  const states = new Set();
+  replica.subscribe(() => {
+    const { isReading, loading, records } = history();
+    states.add(
+      `growers ${growers().records.length > 0}, reading ${isReading}, loading ${loading}, ${records.length}`,
+    );
+  });
+  replica.hold('weighings', [day]);
+  await replica.transact();
+  return [...states];
+};
+
+test('the growers show before the history is read, and history that cannot be read is not waited for', async (t) => {
+  const factory = await startFactory(t);
+  const day = addDays(today(), -400);
+  await addHistory(factory, [day, day]);
+  const phone = await factory.phoneOf('collector');
+  await syncWell(phone);
+  assert.deepEqual(await statesAtStart(phone, day), [
+    'growers true, reading true, loading true, 0',
+    'growers true, reading false, loading false, 2',
+  ]);
+
+  phone.disk.stores.get(phone.session.user.id).set(`records/weighings/${day}#0`, '[{');
+  assert.deepEqual(await statesAtStart(phone, day), [
+    'growers true, reading true, loading true, 0',
+    'growers true, reading false, loading true, 0',
+  ]);
+  assert.ok(await weigh(phone));
 });
