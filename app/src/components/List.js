@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import theme from '../themes';
 import Button from './Button';
@@ -45,7 +45,10 @@ const SectionHeader = ({ sections: { titleOf, totalOf, detailOf }, sectionKey, m
   );
 };
 
-/** A long list in the order given, to fill a screen or sheet. RecordList describes its props. */
+/**
+ * A long list in the order given, to fill a screen or sheet. RecordList describes its props; a
+ * new `query` scrolls it to the top.
+ */
 const List = ({
   records,
   renderRow,
@@ -57,9 +60,16 @@ const List = ({
   emptyIcon,
   add,
   startsAtEnd,
+  query = '',
   ref,
 }) => {
   const [addHeight, setAddHeight] = useState(theme.sizes.button);
+  const rows = useRef();
+  useImperativeHandle(ref, () => rows.current);
+  // The best match is the first.
+  useEffect(() => {
+    if (query !== '') rows.current.toTop();
+  }, [query]);
   const sectionOf = sections?.keyOf;
   const items = useMemo(
     () => (sectionOf ? inSections(records, sectionOf) : records),
@@ -82,7 +92,7 @@ const List = ({
         empty={<Empty loading={loading} hint={emptyHint} icon={emptyIcon} />}
         footer={add ? <View style={{ height: addHeight + space.xxl }} /> : null}
         startsAtEnd={startsAtEnd}
-        ref={ref}
+        ref={rows}
       />
       {add && (
         <View

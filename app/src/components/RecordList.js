@@ -54,6 +54,7 @@ const RecordList = ({ title, actions, toolbar, footer, wide, search, filters, ..
       <List
         {...list}
         records={shown}
+        query={query}
         emptyHint={records.length > 0 ? t('shared.list.noMatch') : emptyHint}
       />
     </Screen>

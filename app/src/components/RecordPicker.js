@@ -33,6 +33,7 @@ const RecordPicker = ({
       </View>
       <List
         records={search && query.trim() ? search(query) : find(query)}
+        query={query}
         emptyHint={records.length > 0 ? t('shared.list.noMatch') : noneHint}
         renderRow={(record) => (
           <Row title={record.name} subtitle={subtitleOf?.(record)} onPress={() => onPick(record)} />

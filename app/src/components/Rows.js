@@ -10,11 +10,13 @@ const FIRST_ROWS = { initialDrawBatchSize: 10 };
 
 /**
  * Scrolls any number of items, and draws those in sight. `startsAtEnd` opens it at the last item and
- * follows new ones. `ref.placeOf(index)` gives an item's `top` in the visible area, and its `height`.
+ * follows new ones. `ref.placeOf(index)` gives an item's `top` in the visible area, and its `height`;
+ * `ref.toTop()` scrolls to the start.
  */
 const Rows = ({ items, renderItem, keyOf, typeOf, header, footer, empty, startsAtEnd, ref }) => {
   const list = useRef();
   useImperativeHandle(ref, () => ({
+    toTop: () => list.current.scrollToOffset({ offset: 0, animated: false }),
     placeOf: (index) => {
       const { getLayout, getFirstItemOffset, getAbsoluteLastScrollOffset } = list.current;
       const { y, height } = getLayout(index);

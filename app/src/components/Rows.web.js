@@ -1,7 +1,14 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { memo, useCallback, useDeferredValue, useImperativeHandle, useRef, useState } from 'react';
-import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
-import scrolling from './scrolling';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
 // Guesses for the first frame. They decide only how many rows are drawn before any is measured.
 const ROW_HEIGHT = 84;
@@ -33,7 +40,12 @@ const Rows = ({ items, renderItem, keyOf, header, footer, empty, startsAtEnd, re
       initialOffset: items.length * ROW_HEIGHT,
     }),
   });
+  const hasItems = items.length > 0;
+  useLayoutEffect(() => {
+    if (startsAtEnd && hasItems) virtualizer.scrollToEnd();
+  }, [startsAtEnd, hasItems, virtualizer]);
   useImperativeHandle(ref, () => ({
+    toTop: () => virtualizer.scrollToOffset(0),
     placeOf: (index) => {
       const { start, size } = virtualizer.measurementsCache[index];
       return { top: start - scroller.current.scrollTop, height: size };
@@ -42,23 +54,20 @@ const Rows = ({ items, renderItem, keyOf, header, footer, empty, startsAtEnd, re
 
   const drawn = virtualizer.getVirtualItems();
   const end = scrollMargin + virtualizer.getTotalSize();
-  const undrawn = {
+  const aroundDrawn = {
+    marginTop: startsAtEnd ? 'auto' : 0,
     paddingTop: (drawn[0]?.start ?? end) - scrollMargin,
     paddingBottom: end - (drawn.at(-1)?.end ?? end),
   };
   return (
-    <ScrollView
-      ref={scroller}
-      {...scrolling}
-      style={styles.scroller}
-      contentContainerStyle={startsAtEnd && styles.atEnd}
-    >
+    // A ScrollView would replace the element's `scrollTo`, which the virtualizer calls.
+    <View ref={scroller} tabIndex={0} style={styles.scroller}>
       {header && (
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
           {header}
         </View>
       )}
-      <div style={undrawn}>
+      <div style={aroundDrawn}>
         {drawn.map(({ key, index }) => (
           <div key={key} data-index={index} ref={virtualizer.measureElement}>
             <Item item={items[index]} renderItem={renderItem} />
@@ -67,14 +76,13 @@ const Rows = ({ items, renderItem, keyOf, header, footer, empty, startsAtEnd, re
       </div>
       {items.length === 0 && empty}
       {footer}
-    </ScrollView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
   // The virtualizer keeps the reader's place itself.
-  scroller: { overflowAnchor: 'none' },
-  atEnd: { marginTop: 'auto' },
+  scroller: { flex: 1, overflowX: 'hidden', overflowY: 'auto', overflowAnchor: 'none' },
 });
 
 export default Rows;

@@ -55,6 +55,7 @@ const GrowersScreen = ({ navigation }) => {
     >
       <List
         records={found}
+        query={query}
         loading={loading}
         header={
           asking > 0 &&
