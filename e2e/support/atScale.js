@@ -1,9 +1,12 @@
 /** What a person does on the weighing screen of a phone from openPhone. */
 export default (phone) => {
   const { page } = phone;
+  // The round's next step is in the page too, out of sight.
+  const part = (testID) => page.getByTestId(testID).filter({ visible: true });
   const scale = {
-    receipt: page.getByTestId('receipt').filter({ visible: true }),
-    saveButton: page.getByTestId('save-weighing'),
+    part,
+    receipt: part('receipt'),
+    saveButton: part('save-weighing'),
 
     /** Waits on the home until the first download is whole. */
     ready: () =>
@@ -15,7 +18,7 @@ export default (phone) => {
     async open() {
       await scale.ready();
       await page.getByTestId('weigh').click();
-      await page.getByTestId('scan-panel').waitFor();
+      await part('scan-panel').waitFor();
     },
     /** Types as a USB scanner does, wherever the focus is. */
     async scan(text) {
@@ -25,12 +28,11 @@ export default (phone) => {
     named: (name) => page.getByRole('heading', { name }).waitFor(),
     /** Taps keys of the keypad. */
     async keys(keys) {
-      for (const key of keys) await page.getByTestId(`key-${key}`).click();
+      for (const key of keys) await part(`key-${key}`).click();
     },
     /** Fills the form's fields, by their names in a weighing. */
     async fill(values) {
-      for (const [name, value] of Object.entries(values))
-        await page.getByTestId(name).fill(`${value}`);
+      for (const [name, value] of Object.entries(values)) await part(name).fill(`${value}`);
     },
     /** Saves a weight that the sample's history makes unusual on some days of the month only. */
     async saveAnyway() {

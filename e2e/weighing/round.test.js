@@ -9,7 +9,7 @@ const measures = (weighings) =>
 
 const problem = (gate, code, params) => gate.showing(gate.t.problem({ code, params })).waitFor();
 
-const valueOf = (gate, name) => gate.page.getByTestId(name).inputValue();
+const valueOf = (gate, name) => gate.part(name).inputValue();
 
 test('a grower takes one tap besides the digits, or two with another bag count', async (t) => {
   const { anoma, bala, atGate, arrived } = await gateWorld(t);
@@ -132,7 +132,7 @@ test('bad input gets a message, and what was typed is kept', async (t) => {
     await gate.fill({ grossKg: 20, deductionPct: 5, [name]: typed });
     await gate.saveButton.click();
     await problem(gate, code, { min: 0, max: 30 });
-    const field = gate.page.getByTestId(name);
+    const field = gate.part(name);
     assert.deepEqual(
       [await field.inputValue(), await field.getAttribute('aria-invalid')],
       [typed, 'true'],
@@ -205,4 +205,36 @@ test('a near repeat, and a direct delivery of leaf weighed in the field, are que
   await gate.scan(anoma.code);
   await gate.scan('30');
   await gate.showing(/A collector weighed 22\.2/).waitFor();
+});
+
+test('a form that was drawn ahead starts clean, with the keys going to the gross weight', async (t) => {
+  const { anoma, bala, atGate, arrived } = await gateWorld(t);
+  const gate = await atGate();
+  const { page } = gate;
+  const drawnAhead = (id) =>
+    page.getByTestId(id).filter({ visible: false }).waitFor({ state: 'attached' });
+  await gate.scan(anoma.code);
+  await gate.saveButton.click();
+  await page.getByRole('alert').waitFor();
+  await gate.keys('21');
+  await gate.part('bagCount').tap();
+  await gate.keys('3');
+  await gate.save();
+
+  await drawnAhead('grossKg');
+  await gate.scan(bala.code);
+  await gate.named(bala.name);
+  assert.equal(await page.getByRole('alert').count(), 0);
+  await page.keyboard.type('2');
+  await gate.keys('4');
+  assert.deepEqual([await valueOf(gate, 'grossKg'), await valueOf(gate, 'bagCount')], ['24', '2']);
+
+  await drawnAhead('receipt');
+  await gate.save();
+  assert.match(await gate.receipt.innerText(), /பாலா[^]*20\.9\skg/);
+  await gate.sent();
+  assert.deepEqual(measures(await arrived()), [
+    [anoma.name, 21, 3, 17.1],
+    [bala.name, 24, 2, 20.9],
+  ]);
 });

@@ -1,4 +1,3 @@
-import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useT } from '../i18n';
 import theme from '../themes';
@@ -6,20 +5,15 @@ import fontFor from '../themes/fontFor';
 import { useIsShown } from './Steps';
 
 /** A bare text input in the app's font. The frame around it shows the focus. */
-const Input = ({ value, variant = 'body', autoFocus, style, ref, ...props }) => {
+const Input = ({ value, variant = 'body', autoFocus, style, ...props }) => {
   const { language } = useT();
   const { fontSize, fontWeight } = theme.type[variant];
-  const input = useRef();
-  useImperativeHandle(ref, () => input.current, []);
   const takesFocus = useIsShown() && Boolean(autoFocus);
-  const [tookFocus] = useState(takesFocus);
-  useLayoutEffect(() => {
-    if (takesFocus && !tookFocus) input.current.focus();
-  }, [takesFocus, tookFocus]);
   return (
     <TextInput
-      ref={input}
-      autoFocus={tookFocus}
+      // `autoFocus` is read only at mounting, and Android ignores a `focus()` sent as a view is shown.
+      key={takesFocus}
+      autoFocus={takesFocus}
       value={value}
       placeholderTextColor={theme.colors.muted}
       style={[styles.input, { fontSize, fontWeight, fontFamily: fontFor(value, language) }, style]}

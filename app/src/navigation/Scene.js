@@ -10,7 +10,7 @@ import ScreenBoundary from './ScreenBoundary';
 const Scene = ({ children }) => {
   const isCovered = !useIsFocused();
   return (
-    <View style={[styles.scene, isCovered && Platform.OS === 'web' && styles.covered]}>
+    <View style={styles.scene} {...(isCovered && Platform.OS === 'web' && COVERED)}>
       <Gate isShut={isCovered}>
         <ScreenBoundary>{children}</ScreenBoundary>
       </Gate>
@@ -22,5 +22,7 @@ const styles = StyleSheet.create({
   scene: { flex: 1 },
   covered: { contentVisibility: 'hidden' },
 });
+
+const COVERED = { inert: true, style: [styles.scene, styles.covered] };
 
 export default Scene;
