@@ -1,4 +1,4 @@
-/** Splits a list into runs. The default keeps a statement under either database's limit on parameters. */
+/** Splits a list into runs. */
 export default (items, size = 500) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),

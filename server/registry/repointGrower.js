@@ -31,6 +31,12 @@ export default async (tx, former, successorId) => {
     channel.user(former.userId),
     ...[former.centerId, ...Object.keys(former.departures)].map(channel.center),
   ].filter(Boolean);
+  const db = await tx.query();
+  const nearby = await db
+    .selectFrom('feed')
+    .select(['kind', 'recordId'])
+    .where('channel', 'in', channels)
+    .execute();
   for (const { name: kind, columns } of Object.values(tx.resources)) {
     const candidates = Object.entries(columns).filter(
       ([name, type]) => type.storage === 'json' || namesGrower(name, type),
@@ -41,12 +47,8 @@ export default async (tx, former, successorId) => {
           storage === 'json' ? eb(name, 'like', `%"${ids.from}"%`) : eb(name, '=', ids.from),
         ),
       );
-    const nearby = tx.db
-      .selectFrom('feed')
-      .select('recordId')
-      .where('channel', 'in', channels)
-      .where('kind', '=', kind);
-    const naming = (query) => query.where('id', 'in', nearby).where(mentions);
+    const nearbyIds = nearby.filter((row) => row.kind === kind).map((row) => row.recordId);
+    const naming = (query) => query.where(tx.isAmong('id', nearbyIds)).where(mentions);
     for (const record of await tx.find(kind, {}, naming)) {
       const fields = candidates.map(([name, type]) => [
         name,

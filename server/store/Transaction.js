@@ -9,7 +9,7 @@ const LOTS_AT_ONCE = 8;
 
 /**
  * Writes records and publishes them to the feed that phones pull from. Writes are gathered and sent
- * together, before the next query or at the end, so a batch of 300 costs a handful of statements.
+ * together, before the next query, at `startFlush` or at the end, so a batch costs few round trips.
  */
 export default class Transaction extends Reader {
   constructor(store, trx, { seq, epoch }) {

@@ -21,10 +21,16 @@ export default async (location, resources) => {
         .returning(['seq', 'epoch'])
         .executeTakeFirstOrThrow();
       const tx = new Transaction({ db, resources }, trx, head);
-      const result = await work(tx);
-      await tx.flush();
-      if (tx.seq !== head.seq) await trx.updateTable('installation').set({ seq: tx.seq }).execute();
-      return result;
+      try {
+        const result = await work(tx);
+        await tx.flush();
+        if (tx.seq !== head.seq)
+          await trx.updateTable('installation').set({ seq: tx.seq }).execute();
+        return result;
+      } finally {
+        // Rows that are still being written must not come after the rollback.
+        await Promise.allSettled([tx.sending]);
+      }
     });
 
   try {

@@ -103,6 +103,17 @@ test('a write that was started early and is refused fails its transaction', asyn
   assert.deepEqual(await store.db.selectFrom('audit').select('id').execute(), []);
 });
 
+test('a write that fails while its rows are still being sent leaves none of them', async (t) => {
+  const { store } = await serverFor(t, { empty: true });
+  const writing = store.write(async (tx) => {
+    for (let index = 0; index < 40_000; index += 1) tx.append('audit', auditRow(`${index}`));
+    await tx.startFlush();
+    throw new Error('Given up');
+  });
+  await assert.rejects(writing, /Given up/);
+  assert.deepEqual(await store.db.selectFrom('audit').select('id').limit(1).execute(), []);
+});
+
 test('a phone hears of a void that is made between its batch’s commit and the answer', async (t) => {
   const server = await serverFor(t);
   const [collector, dealer, grower] = await Promise.all(
