@@ -45,7 +45,7 @@ const Rows = ({ items, renderItem, keyOf, header, footer, empty, startsAtEnd, re
     if (startsAtEnd && hasItems) virtualizer.scrollToEnd();
   }, [startsAtEnd, hasItems, virtualizer]);
   useImperativeHandle(ref, () => ({
-    toTop: () => virtualizer.scrollToOffset(0),
+    toTop: () => virtualizer.scrollOffset > 0 && virtualizer.scrollToOffset(0),
     placeOf: (index) => {
       const { start, size } = virtualizer.measurementsCache[index];
       return { top: start - scroller.current.scrollTop, height: size };
