@@ -1,17 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from './src/components/dragging';
 import Shell from './src/navigation/Shell';
 import DataProvider from './src/redux/DataProvider';
 
 const App = () => (
-  <GestureHandlerRootView style={styles.app}>
+  <GestureRoot style={styles.app}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <DataProvider>
         <Shell />
       </DataProvider>
     </SafeAreaProvider>
-  </GestureHandlerRootView>
+  </GestureRoot>
 );
 
 const styles = StyleSheet.create({

@@ -2,7 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import classicScript from './web/plugins/classicScript.js';
-import workletsPlugin from './web/plugins/workletsPlugin.js';
+import reactNative from './web/plugins/reactNative.js';
+import trimFonts from './web/plugins/trimFonts.js';
 
 const here = (relative) => fileURLToPath(new URL(relative, import.meta.url));
 
@@ -41,12 +42,12 @@ export default defineConfig({
   root: here('web'),
   cacheDir: here('../node_modules/.cache/vite'),
   logLevel: 'warn',
-  plugins: [workletsPlugin(), classicScript(), installable],
-  define: { __DEV__: 'false', global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined' },
+  plugins: [reactNative(), trimFonts(here('src')), classicScript(), installable],
+  define: { __DEV__: 'false', global: 'globalThis' },
   resolve: {
     extensions: ['.web.js', '.js', '.mjs', '.json'],
     alias: [
-      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^react-native-screens$/, replacement: here('web/noScreens.cjs') },
       // Its locale files load the CommonJS build, and would miss the ES one.
       { find: /^moment$/, replacement: 'moment/moment' },
     ],
@@ -58,8 +59,16 @@ export default defineConfig({
     reportCompressedSize: false,
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
-      // One script, so that a page left open never asks for a file that an update has removed.
-      output: { codeSplitting: false },
+      output: {
+        // One script, so that a page left open never asks for a file that an update has removed.
+        codeSplitting: false,
+        // One Sinhala letter would have the browser hold the whole script at two bytes a character.
+        minify: {
+          compress: true,
+          mangle: true,
+          codegen: { removeWhitespace: true, asciiOnly: true },
+        },
+      },
       moduleTypes: { '.js': 'jsx' },
       checks: { pluginTimings: false, moduleLevelDirective: false },
     },

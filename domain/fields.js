@@ -27,18 +27,27 @@ const LATEST_DAY = '2099-12-31';
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uD800-\uDFFF]/u;
 
+/** Hundreds of fields share a few schemas, and each takes time to build as the app starts. */
+const shared = (build) => {
+  const built = {};
+  return (...limits) => {
+    built[limits] ??= build(...limits);
+    return built[limits];
+  };
+};
+
+const textSchema = shared((min, max) =>
+  z
+    .string('invalid_value')
+    .trim()
+    .normalize('NFC')
+    .min(min, 'required')
+    .max(max, 'text_too_long')
+    .refine((value) => !UNSTORABLE.test(value), 'invalid_value'),
+);
+
 export const text = ({ max = 100, ...options } = {}) =>
-  field(
-    'text',
-    z
-      .string('invalid_value')
-      .trim()
-      .normalize('NFC')
-      .min(options.initial === '' ? 0 : 1, 'required')
-      .max(max, 'text_too_long')
-      .refine((value) => !UNSTORABLE.test(value), 'invalid_value'),
-    { params: { max }, ...options },
-  );
+  field('text', textSchema(options.initial === '' ? 0 : 1, max), { params: { max }, ...options });
 
 export const note = (options) => text({ max: 500, initial: '', ...options });
 
@@ -63,19 +72,25 @@ export const district = (options) => choice(DISTRICTS, options);
 export const flag = (options) =>
   field('boolean', z.boolean('invalid_value'), { initial: false, ...options });
 
-/** A number with at most `places` decimals. With no `min` it must be above zero. */
-export const decimal = ({ places, min, max, ...options }) => {
+const decimalSchema = shared((places, min, max) => {
   const number = z.number('not_a_number');
   const bounded =
     min === undefined
       ? number.gt(0, 'not_above_zero').lte(max, 'too_large')
       : number.gte(min, 'out_of_range').lte(max, 'out_of_range');
-  const exact = bounded.refine(
+  return bounded.refine(
     (value) => fitsPlaces(value, places),
     places === 0 ? 'not_whole' : 'too_many_decimals',
   );
-  return field('units', exact, { places, params: { min, max, places }, ...options });
-};
+});
+
+/** A number with at most `places` decimals. With no `min` it must be above zero. */
+export const decimal = ({ places, min, max, ...options }) =>
+  field('units', decimalSchema(places, min, max), {
+    places,
+    params: { min, max, places },
+    ...options,
+  });
 
 export const count = (options) => decimal({ places: 0, ...options });
 
@@ -86,11 +101,10 @@ export const rupees = (options) => decimal({ places: 2, max: 10_000_000, ...opti
 /** A sum of kilograms or rupees. It may be negative, and the limit on one entry does not apply. */
 export const signedTotal = (options) => decimal({ places: 2, min: -1e13, max: 1e13, ...options });
 
-const degrees = (limit) => (options) =>
-  field('real', z.number('not_a_number').gte(-limit, 'out_of_range').lte(limit, 'out_of_range'), {
-    params: { min: -limit, max: limit },
-    ...options,
-  });
+const degrees = (limit) => {
+  const schema = z.number('not_a_number').gte(-limit, 'out_of_range').lte(limit, 'out_of_range');
+  return (options) => field('real', schema, { params: { min: -limit, max: limit }, ...options });
+};
 
 export const latitude = degrees(90);
 
@@ -98,9 +112,11 @@ export const longitude = degrees(180);
 
 const isPlausibleDay = (value) => value >= EARLIEST_DAY && value <= LATEST_DAY;
 
+const DAY = z.iso.date('date_invalid').refine(isPlausibleDay, 'date_invalid');
+
 /** A day as YYYY-MM-DD. It may not be after today unless `future` is set. */
 export const day = ({ future = false, ...options } = {}) =>
-  field('text', z.iso.date('date_invalid').refine(isPlausibleDay, 'date_invalid'), {
+  field('text', DAY, {
     future,
     problemAt: (value, now) => (!future && value > dayOf(now) ? 'date_in_future' : null),
     ...options,
@@ -113,26 +129,22 @@ export const month = (options) =>
     options,
   );
 
+const INSTANT = z.iso
+  .datetime({ offset: true, error: 'date_invalid', abort: true })
+  .regex(/^(19|2\d)/, 'date_invalid')
+  .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString()));
+
 /** A moment in time, kept as ISO text in UTC so that it sorts as text. */
-export const instant = (options) =>
-  field(
-    'text',
-    z.iso
-      .datetime({ offset: true, error: 'date_invalid', abort: true })
-      .regex(/^(19|2\d)/, 'date_invalid')
-      .overwrite((value) =>
-        Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString(),
-      ),
-    options,
-  );
+export const instant = (options) => field('text', INSTANT, options);
 
 /** The id that a client gives to something new. */
 export const clientId = (options) =>
   field('text', z.string('id_invalid').regex(CLIENT_ID, 'id_invalid'), options);
 
+const IDENTIFIER = z.string('invalid_value').regex(ANY_ID, 'invalid_value');
+
 /** Another record's id, which is not looked up. */
-export const identifier = (options) =>
-  field('text', z.string('invalid_value').regex(ANY_ID, 'invalid_value'), options);
+export const identifier = (options) => field('text', IDENTIFIER, options);
 
 /**
  * Another record's id. That record must exist, and the author must be able to see it, unless

@@ -5,6 +5,8 @@ import styleFrom from '../themes/styleFrom';
 import BareText from './bare/Text';
 import { colored } from './Text';
 
+const UNKNOWN = 'help';
+
 const sized = styleFrom((fontSize) => ({ fontSize }));
 
 /** A Material Design icon. It is decoration: the control around it carries the label. */
@@ -14,7 +16,7 @@ const Icon = ({ name, color = 'ink', size = theme.sizes.icon, style }) => (
     allowFontScaling={false}
     style={[styles.icon, sized(size), colored(color), style]}
   >
-    {String.fromCodePoint(GLYPHS[name] ?? GLYPHS.help)}
+    {String.fromCodePoint(GLYPHS[name] ?? GLYPHS[UNKNOWN])}
   </BareText>
 );
 

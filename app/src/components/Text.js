@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { useT } from '../i18n';
 import theme from '../themes';
 import fontFor from '../themes/fontFor';
@@ -16,17 +15,12 @@ const Text = ({ variant = 'body', color = 'ink', align, style, children, ...prop
   return (
     <BareText
       allowFontScaling={variant !== 'fixed'}
-      style={[styles.text, typed(variant), colored(color), align && aligned(align), font, style]}
+      style={[typed(variant), colored(color), align && aligned(align), font, style]}
       {...props}
     >
       {children}
     </BareText>
   );
 };
-
-const styles = StyleSheet.create({
-  // A browser would let a long word push out of its row, where a phone breaks it.
-  text: { minWidth: 0 },
-});
 
 export default Text;

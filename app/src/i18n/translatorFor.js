@@ -7,7 +7,8 @@ import * as si from './locales/si';
 import * as ta from './locales/ta';
 import formatNumber from './formatNumber';
 
-const i18n = new I18n({ en: { ...en }, si: { ...si }, ta: { ...ta } });
+// The constructor would make a deep copy of every string at each start.
+const i18n = Object.assign(new I18n(), { translations: { en, si, ta } });
 
 const createTranslator = (language) => {
   const translate = (key, values) => i18n.t(key, { ...values, locale: language });

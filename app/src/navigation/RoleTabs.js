@@ -20,7 +20,11 @@ const drawBar = (props) => <TabBar {...props} />;
 const RoleTabs = () => {
   const { role } = useAccount();
   const { screens } = useDeclared();
-  const options = { headerShown: false, tabBarPosition: useIsDesktop() ? 'left' : 'bottom' };
+  const options = {
+    headerShown: false,
+    lazy: false,
+    tabBarPosition: useIsDesktop() ? 'left' : 'bottom',
+  };
   return (
     <Navigator
       detachInactiveScreens={detachesCovered}

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { DeclaredContext } from '../components/declared';
+import Slot from '../components/Slot';
 import { useT } from '../i18n';
 import { useAccount } from '../redux/hooks';
 import theme from '../themes';
@@ -43,6 +44,7 @@ const Root = () => {
     .sort(([one], [other]) => (other === first) - (one === first));
   return (
     <DeclaredContext.Provider value={declared}>
+      <Slot key={account?.id} name='unseen' />
       <NavigationContainer
         theme={NAVIGATION_THEME}
         linking={linking}

@@ -1,7 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
+import { startTransition, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Gate from '../redux/Gate';
+import { useIsStoreOpen } from '../redux/hooks';
 import ScreenBoundary from './ScreenBoundary';
+
+// Long enough for the screen in front to be drawn with its records.
+const PAUSE_MS = 300;
+
+/** A screen that starts covered, such as another tab, is drawn in the first pause after a start. */
+const useIsDue = (isCovered) => {
+  const isStoreOpen = useIsStoreOpen();
+  const [isDue, setDue] = useState(!isCovered);
+  if (!isCovered && !isDue) setDue(true);
+  useEffect(() => {
+    if (isDue || !isStoreOpen) return undefined;
+    const timer = setTimeout(() => startTransition(() => setDue(true)), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [isDue, isStoreOpen]);
+  return isDue;
+};
 
 /**
  * What a navigator puts around each screen. In a browser a covered screen keeps its layout and its
@@ -9,10 +27,11 @@ import ScreenBoundary from './ScreenBoundary';
  */
 const Scene = ({ children }) => {
   const isCovered = !useIsFocused();
+  const isDue = useIsDue(isCovered);
   return (
     <View style={styles.scene} {...(isCovered && Platform.OS === 'web' && COVERED)}>
       <Gate isShut={isCovered}>
-        <ScreenBoundary>{children}</ScreenBoundary>
+        <ScreenBoundary>{isDue && children}</ScreenBoundary>
       </Gate>
     </View>
   );

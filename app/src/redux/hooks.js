@@ -34,6 +34,9 @@ const useHeldPeriods = (kind, period) => {
   return periods;
 };
 
+/** Whether the account's store has been read, all but its history. */
+export const useIsStoreOpen = () => useEngineValue(({ replica }) => replica.isOpen, false);
+
 /** The signed-in `users` record, or null. */
 export const useAccount = () => useEngineValue(({ replica }) => replica.account, null);
 
@@ -49,11 +52,16 @@ export const useRecords = (kind, period) => {
     [engine, kind, periods],
   );
   const pass = useContext(GateContext);
+  const isReading = useRef();
+  // Even a covered screen is told when the disk has answered, so that it is ready to be shown.
   const subscribe = useCallback(
-    (listener) => engine?.replica.subscribe(() => pass(listener)),
+    (listener) =>
+      engine?.replica.subscribe(() => (isReading.current ? listener() : pass(listener))),
     [engine, pass],
   );
-  return useSyncExternalStore(subscribe, read || noRecords);
+  const view = useSyncExternalStore(subscribe, read || noRecords);
+  isReading.current = view.isReading;
+  return view;
 };
 
 export const useRecord = (kind, id, period) => {
@@ -125,7 +133,7 @@ export const useSetting = (name, initial) => {
 export const useDraft = (name) => {
   const engine = useEngine();
   const draft = useEngineValue(({ readDraft }) => readDraft(name));
-  const loading = useEngineValue(({ replica }) => !replica.isOpen, true);
+  const loading = !useIsStoreOpen();
   const keep = useCallback(
     (value) =>
       engine?.keepDraft(name, value).then(

@@ -1,36 +1,22 @@
-/* eslint-disable camelcase -- react-native-web's own name */
-import { StyleSheet, unstable_createElement } from 'react-native-web';
+import { StyleSheet } from 'react-native';
 import theme from '../../themes';
+import domElement from './domElement';
 
 /**
  * React Native's Pressable as the browser's own button, which knows taps, keys and focus already.
  * react-native-web's draws itself again at each hover and focus, and leaves Space to buttons alone.
  */
-const Pressable = ({ style, onPress, disabled, accessibilityLanguage, ...props }) =>
-  unstable_createElement('button', {
+const Pressable = ({ style, onPress, accessibilityLanguage, ...props }) =>
+  domElement('button', 'view', {
     ...props,
-    'aria-disabled': disabled,
+    type: 'button',
     onClick: onPress,
-    style: [styles.view, !disabled && styles.enabled, style],
+    style: [styles.button, style],
   });
 
 const styles = StyleSheet.create({
-  view: {
-    position: 'relative',
-    zIndex: 0,
-    display: 'flex',
-    flexDirection: 'column',
-    alignItems: 'stretch',
-    flexShrink: 0,
-    boxSizing: 'border-box',
-    margin: 0,
-    padding: 0,
-    borderWidth: 0,
-    borderStyle: 'solid',
-    backgroundColor: 'transparent',
-  },
   // web/page.css dims a pressed button.
-  enabled: { cursor: 'pointer', touchAction: 'manipulation', '--pressed': theme.pressed.opacity },
+  button: { '--pressed': theme.pressed.opacity },
 });
 
 export default Pressable;

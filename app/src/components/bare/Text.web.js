@@ -1,5 +1,5 @@
-/* eslint-disable camelcase -- react-native-web's own name */
-import { StyleSheet, unstable_createElement } from 'react-native-web';
+import { StyleSheet } from 'react-native';
+import domElement from './domElement';
 
 /**
  * React Native's Text for words that take no touches and hold no other Text. Half of a screen's
@@ -14,10 +14,9 @@ const BareText = ({
   accessibilityLanguage,
   ...props
 }) =>
-  unstable_createElement('div', {
+  domElement('div', 'text', {
     ...props,
     style: [
-      styles.text,
       style,
       selectable && styles.selectable,
       numberOfLines && [styles.clamped, { WebkitLineClamp: numberOfLines }],
@@ -25,14 +24,6 @@ const BareText = ({
   });
 
 const styles = StyleSheet.create({
-  text: {
-    position: 'relative',
-    boxSizing: 'border-box',
-    margin: 0,
-    textAlign: 'start',
-    whiteSpace: 'pre-wrap',
-    overflowWrap: 'break-word',
-  },
   selectable: { userSelect: 'text' },
   clamped: {
     display: '-webkit-box',

@@ -24,6 +24,6 @@ export default {
       order: 80,
     },
   ],
-  sections: [{ slot: 'foot', who: ROLES, component: Notifications }],
+  sections: [{ slot: 'unseen', who: ROLES, component: Notifications }],
   corrects: { messages: (message) => ['Thread', threadOf(message)] },
 };

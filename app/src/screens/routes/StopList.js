@@ -1,14 +1,13 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import Badge from '../../components/Badge';
+import { DragHandle, Shifted, useShift } from '../../components/dragging';
 import IconButton from '../../components/IconButton';
 import List from '../../components/List';
 import Row from '../../components/Row';
 import usePress from '../../components/usePress';
 import { useT } from '../../i18n';
 import theme from '../../themes';
-import DragHandle from './DragHandle';
 
 const middleOf = ({ top, height }) => top + height / 2;
 
@@ -19,8 +18,7 @@ const StopList = ({ stops, weighedIds, onOpen, onMenu, onMove, ...list }) => {
   const t = useT();
   const listRef = useRef();
   const [lifted, setLifted] = useState(null);
-  const shift = useSharedValue(0);
-  const following = useAnimatedStyle(() => ({ transform: [{ translateY: shift.get() }] }));
+  const shift = useShift();
   const [move] = usePress(onMove);
 
   const lift = (index) => setLifted({ index, top: listRef.current.placeOf(index).top });
@@ -67,9 +65,9 @@ const StopList = ({ stops, weighedIds, onOpen, onMenu, onMove, ...list }) => {
     <View style={styles.fill}>
       <List {...list} ref={listRef} records={stops} renderRow={renderRow} />
       {lifted && stops[lifted.index] && (
-        <Animated.View aria-hidden style={[styles.lifted, { top: lifted.top }, following]}>
+        <Shifted aria-hidden shift={shift} style={[styles.lifted, { top: lifted.top }]}>
           <Row title={titleOf(stops[lifted.index], lifted.index)} />
-        </Animated.View>
+        </Shifted>
       )}
     </View>
   );

@@ -1,0 +1,44 @@
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import Grip from './Grip';
+
+export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
+
+/** How far down something is being dragged. It changes without a render. */
+export const useShift = () => useSharedValue(0);
+
+/** A view that follows a `shift`. */
+export const Shifted = ({ shift, style, ...props }) => {
+  const following = useAnimatedStyle(() => ({ transform: [{ translateY: shift.get() }] }));
+  return <Animated.View style={[style, following]} {...props} />;
+};
+
+/** Writes how far it is dragged into `shift`, and tells when that starts and ends. */
+export const DragHandle = ({ shift, onLift, onDrop, testID }) => {
+  const pan = usePanGesture({
+    testID,
+    minDistance: 2,
+    onActivate: () => {
+      'worklet';
+
+      shift.set(0);
+      scheduleOnRN(onLift);
+    },
+    onUpdate: (event) => {
+      'worklet';
+
+      shift.set(event.translationY);
+    },
+    onDeactivate: (event) => {
+      'worklet';
+
+      scheduleOnRN(onDrop, event.canceled ? 0 : event.translationY);
+    },
+  });
+  return (
+    <GestureDetector gesture={pan}>
+      <Grip testID={testID} />
+    </GestureDetector>
+  );
+};
