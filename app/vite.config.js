@@ -47,7 +47,6 @@ export default defineConfig({
   resolve: {
     extensions: ['.web.js', '.js', '.mjs', '.json'],
     alias: [
-      { find: /^react-native-screens$/, replacement: here('web/noScreens.cjs') },
       // Its locale files load the CommonJS build, and would miss the ES one.
       { find: /^moment$/, replacement: 'moment/moment' },
     ],

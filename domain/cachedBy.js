@@ -2,7 +2,10 @@
 export default (compute) => {
   const cache = new WeakMap();
   return (object) => {
-    if (!cache.has(object)) cache.set(object, compute(object));
-    return cache.get(object);
+    const kept = cache.get(object);
+    if (kept !== undefined) return kept;
+    const made = compute(object);
+    cache.set(object, made);
+    return made;
   };
 };

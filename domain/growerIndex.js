@@ -7,34 +7,45 @@ const MIN_PHONE_DIGITS = 4;
 const MIN_SOUNDS = 2;
 
 // Kept by record, so that a change to one grower does not redo the text of the others.
-const keysOf = cachedBy(({ name, leafBookNo }) => ({
-  name: ` ${searchKey(name)}`,
-  script: scriptOf(name),
-  book: leafBookNo ? bookKey(leafBookNo) : '',
+const keysOf = cachedBy((grower) => ({
+  grower,
+  name: ` ${searchKey(grower.name)}`,
+  script: scriptOf(grower.name),
+  book: grower.leafBookNo ? bookKey(grower.leafBookNo) : '',
 }));
 
-const soundsOf = cachedBy((grower) => ` ${soundKey(keysOf(grower).name)}`);
+const keysIn = cachedBy((growers) => growers.map(keysOf));
 
-/** Tests of a grower against typed text, best match first. */
-const matchersFor = (typed) => {
+const soundsOf = cachedBy((keys) => ` ${soundKey(keys.name)}`);
+
+const holdsAll = (text, parts) => {
+  for (let index = 0; index < parts.length; index += 1)
+    if (!text.includes(parts[index])) return false;
+  return true;
+};
+
+/** Makes a function that says how well a grower matches typed text: 0 is best, and undefined is no match. */
+const rankerFor = (typed) => {
   const book = bookKey(typed);
   const words = searchKey(typed).split(' ');
   const starts = words.map((word) => ` ${word}`);
   const digits = typed.replace(/[\s()-]/g, '').replace(/^(\+|00)94|^94(?=\d{9}$)/, '0');
+  const mayBePhone = digits.length >= MIN_PHONE_DIGITS;
   const script = scriptOf(typed);
   const sounds = soundKey(words.join(' ')).trim();
   const soundStarts = sounds.split(' ').map((sound) => ` ${sound}`);
-  return [
-    (keys) => keys.book === book,
-    (keys) => starts.every((start) => keys.name.includes(start)),
-    (keys) => keys.book.includes(book),
-    digits.length >= MIN_PHONE_DIGITS && ((keys, grower) => grower.phone?.includes(digits)),
-    (keys) => words.every((word) => keys.name.includes(word)),
-    sounds.length >= MIN_SOUNDS &&
-      !/\d/.test(typed) &&
-      ((keys, grower) =>
-        keys.script !== script && soundStarts.every((start) => soundsOf(grower).includes(start))),
-  ].filter(Boolean);
+  const maySoundAlike = sounds.length >= MIN_SOUNDS && !/\d/.test(typed);
+  return (keys) => {
+    if (keys.book === book) return 0;
+    const holdsWords = holdsAll(keys.name, words);
+    if (holdsWords && holdsAll(keys.name, starts)) return 1;
+    if (keys.book.includes(book)) return 2;
+    if (mayBePhone && keys.grower.phone?.includes(digits)) return 3;
+    if (holdsWords) return 4;
+    const soundsAlike =
+      maySoundAlike && keys.script !== script && holdsAll(soundsOf(keys), soundStarts);
+    return soundsAlike ? 5 : undefined;
+  };
 };
 
 const byIdIn = cachedBy((growers) => {
@@ -72,12 +83,12 @@ export default cachedBy((growers) => {
       if (searchKey(typed) === '') return growers.slice(0, limit);
       const known = byId(readCode(typed).id ?? typed.trim()) ?? byUid(typed);
       if (known) return [known];
-      const matchers = matchersFor(typed);
-      const ranks = matchers.map(() => []);
-      for (const grower of growers) {
-        const keys = keysOf(grower);
-        ranks[matchers.findIndex((matches) => matches(keys, grower))]?.push(grower);
-      }
+      const rankOf = rankerFor(typed);
+      const ranks = [];
+      keysIn(growers).forEach((keys) => {
+        const rank = rankOf(keys);
+        if (rank !== undefined) (ranks[rank] ??= []).push(keys.grower);
+      });
       return ranks.flat().slice(0, limit);
     },
   };

@@ -27,9 +27,8 @@ export const contactsOf = (user, { users, services, requests, lands }) => {
         name: growerName,
         role: 'grower',
       }));
-  return [
-    ...new Map(people.map((one) => [threadIdOf(one), { ...one, id: threadIdOf(one) }])).values(),
-  ];
+  const byId = new Map(people.map((one) => [threadIdOf(one), one]));
+  return Array.from(byId, ([id, one]) => ({ id, ...one }));
 };
 
 /** An account's threads, latest first: a contact, with its `messages` (newest first) and `unread` count. */

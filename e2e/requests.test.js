@@ -134,11 +134,17 @@ test('the collector acknowledges the leaf that a grower says will be ready', asy
   await grower.allSent();
 
   const collector = await open({ as: 'collector' });
-  await collector.button('requests.availability.title').click();
+  const tile = collector.page
+    .getByTestId('tile')
+    .filter({ hasText: collector.t('requests.availability.title') });
+  await tile.getByText('1', { exact: true }).click();
   await collector.text('common.kgValue', { value: 31.5 }).waitFor();
   await collector.button('requests.availability.acknowledge').click();
   await collector.showing(ACKNOWLEDGED).waitFor();
   await collector.allSent();
+  await collector.button('common.back').click();
+  // Its name holds no count now.
+  await collector.button('requests.availability.title').waitFor();
 
   await grower.page.reload();
   await grower.showing(ACKNOWLEDGED).waitFor();

@@ -60,6 +60,7 @@ const List = ({
   emptyIcon,
   add,
   startsAtEnd,
+  rowHeight,
   query = '',
   ref,
 }) => {
@@ -92,6 +93,7 @@ const List = ({
         empty={<Empty loading={loading} hint={emptyHint} icon={emptyIcon} />}
         footer={add ? <View style={{ height: addHeight + space.xxl }} /> : null}
         startsAtEnd={startsAtEnd}
+        rowHeight={rowHeight}
         ref={rows}
       />
       {add && (

@@ -16,6 +16,7 @@ const passes = (record, { name, valueOf = (item) => item[name] }, chosen) =>
  *   search     { label, textsOf(record) }
  *   filters    [{ name, label, options, valueOf(record) }], where valueOf defaults to that field
  *   add        { label, onPress, icon }, the floating button
+ *   rowHeight  roughly, if rows are tall, so that a browser draws no more than fit
  *   header     what scrolls above the rows; `toolbar` stays on the band
  */
 const RecordList = ({ title, actions, toolbar, footer, wide, search, filters, ...list }) => {

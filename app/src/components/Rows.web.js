@@ -21,7 +21,17 @@ const NEAR_END = 120;
 const Item = memo(({ item, renderItem }) => renderItem(item));
 
 /** Rows.js for a browser, where FlashList lays the page out three times before it shows a row. */
-const Rows = ({ items, renderItem, keyOf, header, footer, empty, startsAtEnd, ref }) => {
+const Rows = ({
+  items,
+  renderItem,
+  keyOf,
+  header,
+  footer,
+  empty,
+  startsAtEnd,
+  rowHeight = ROW_HEIGHT,
+  ref,
+}) => {
   const scroller = useRef();
   const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
   const scrollMargin = header ? headerHeight : 0;
@@ -29,7 +39,7 @@ const Rows = ({ items, renderItem, keyOf, header, footer, empty, startsAtEnd, re
     count: items.length,
     getItemKey: useCallback((index) => keyOf(items[index]), [items, keyOf]),
     getScrollElement: () => scroller.current,
-    estimateSize: () => ROW_HEIGHT,
+    estimateSize: () => rowHeight,
     initialRect: { width: 0, height: Dimensions.get('window').height - BARS_HEIGHT },
     overscan: useDeferredValue(ROWS_AHEAD, 0),
     scrollMargin,
@@ -37,7 +47,7 @@ const Rows = ({ items, renderItem, keyOf, header, footer, empty, startsAtEnd, re
       anchorTo: 'end',
       followOnAppend: true,
       scrollEndThreshold: NEAR_END,
-      initialOffset: items.length * ROW_HEIGHT,
+      initialOffset: items.length * rowHeight,
     }),
   });
   const hasItems = items.length > 0;

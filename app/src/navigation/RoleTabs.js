@@ -1,8 +1,7 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabContext, useDeclared } from '../components/declared';
 import useIsDesktop from '../components/useIsDesktop';
 import { useAccount } from '../redux/hooks';
-import detachesCovered from './detachesCovered';
+import { createBottomTabNavigator } from './navigators';
 import Scene from './Scene';
 import TabBar from './TabBar';
 import TABS from './tabs';
@@ -26,12 +25,7 @@ const RoleTabs = () => {
     tabBarPosition: useIsDesktop() ? 'left' : 'bottom',
   };
   return (
-    <Navigator
-      detachInactiveScreens={detachesCovered}
-      screenOptions={options}
-      screenLayout={asTab}
-      tabBar={drawBar}
-    >
+    <Navigator screenOptions={options} screenLayout={asTab} tabBar={drawBar}>
       {TABS[role]
         .filter((name) => screens[name])
         .map((name) => (

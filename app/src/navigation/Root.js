@@ -1,5 +1,4 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo } from 'react';
 import { DeclaredContext } from '../components/declared';
 import Slot from '../components/Slot';
@@ -7,9 +6,9 @@ import { useT } from '../i18n';
 import { useAccount } from '../redux/hooks';
 import theme from '../themes';
 import declarationsFor, { audienceOf } from './declarationsFor';
-import detachesCovered from './detachesCovered';
 import firstScreenOf from './firstScreenOf';
 import linkingFor from './linkingFor';
+import { createStackNavigator } from './navigators';
 import RoleTabs from './RoleTabs';
 import Scene from './Scene';
 import TABS from './tabs';
@@ -21,8 +20,7 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: theme.colors.ground },
 };
 
-// A card that fills the window scrolls inside itself, and so keeps its footer in view in a browser.
-const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const OPTIONS = { headerShown: false };
 
 const asScene = ({ children }) => <Scene>{children}</Scene>;
 
@@ -54,7 +52,6 @@ const Root = () => {
         <Navigator
           key={account?.id}
           initialRouteName={first}
-          detachInactiveScreens={detachesCovered}
           screenOptions={OPTIONS}
           screenLayout={asScene}
         >

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
 import Gate from '../redux/Gate';
 import { useIsStoreOpen } from '../redux/hooks';
 import ScreenBoundary from './ScreenBoundary';
@@ -21,27 +20,15 @@ const useIsDue = (isCovered) => {
   return isDue;
 };
 
-/**
- * What a navigator puts around each screen. In a browser a covered screen keeps its layout and its
- * scrolling, but takes no focus and costs no styling.
- */
+/** What a navigator puts around each screen. */
 const Scene = ({ children }) => {
   const isCovered = !useIsFocused();
   const isDue = useIsDue(isCovered);
   return (
-    <View style={styles.scene} {...(isCovered && Platform.OS === 'web' && COVERED)}>
-      <Gate isShut={isCovered}>
-        <ScreenBoundary>{isDue && children}</ScreenBoundary>
-      </Gate>
-    </View>
+    <Gate isShut={isCovered}>
+      <ScreenBoundary>{isDue && children}</ScreenBoundary>
+    </Gate>
   );
 };
-
-const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  covered: { contentVisibility: 'hidden' },
-});
-
-const COVERED = { inert: true, style: [styles.scene, styles.covered] };
 
 export default Scene;

@@ -72,7 +72,11 @@ export const useRecord = (kind, id, period) => {
 /** `{ create, update, remove, act, newId }`, and `retry` and `discard` for queue entries. */
 export const useChanges = () => useEngine()?.changes;
 
-export const useSyncStatus = () => useEngineValue((engine) => engine.readStatus(), NO_STATUS);
+/** How sync stands. With a `field`, only that part of it, so that a change to another draws nothing. */
+export const useSyncStatus = (field) => {
+  const pick = (status) => (field ? status[field] : status);
+  return useEngineValue((engine) => pick(engine.readStatus()), pick(NO_STATUS));
+};
 
 /** The unsent changes, in order. */
 export const useQueue = () => {

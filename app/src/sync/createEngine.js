@@ -33,6 +33,7 @@ export default ({ user, api, storage, lock, newId, now = Date.now, uploads = NO_
   const pace = createPace();
   let link = { online: true, syncing: false, progress: null, problem: null };
   let status;
+  let statusVersion;
   let lastFullRetry;
   let isStopped = false;
 
@@ -85,7 +86,9 @@ export default ({ user, api, storage, lock, newId, now = Date.now, uploads = NO_
   };
 
   const readStatus = () => {
-    const { overlay, disk } = replica;
+    const { overlay, disk, version } = replica;
+    if (version === statusVersion) return status;
+    statusVersion = version;
     const next = {
       ...link,
       waiting: overlay.entries.length - overlay.attention.length,

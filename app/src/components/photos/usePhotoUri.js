@@ -6,7 +6,7 @@ import dataUriOf from '../../services/photos/dataUriOf';
 export default (url) => {
   const api = useApi();
   const photos = usePhotos();
-  const { lastSyncAt } = useSyncStatus();
+  const lastSyncAt = useSyncStatus('lastSyncAt');
   const [state, setState] = useState({});
   const [failedAfter, setFailedAfter] = useState();
   if (state.failed && failedAfter !== lastSyncAt) setFailedAfter(lastSyncAt);

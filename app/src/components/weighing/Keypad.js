@@ -30,6 +30,7 @@ const Keypad = ({ onKey, onSave }) => {
   const keyFor = (key, style) => (
     <Touchable
       key={key}
+      isKey
       label={labels[key]}
       tabIndex={-1}
       onPress={() => onKey(key)}
@@ -56,7 +57,7 @@ const Keypad = ({ onKey, onSave }) => {
       </View>
       <View style={styles.side}>
         {keyFor('+', styles.add)}
-        <Touchable onPress={onSave} style={[styles.key, styles.save]} testID='save-weighing'>
+        <Touchable isKey onPress={onSave} style={[styles.key, styles.save]} testID='save-weighing'>
           <Icon name='check' color='ground' size={32} />
           <Text variant='fixed' color='ground' align='center' style={styles.saveLabel}>
             {t('common.save')}

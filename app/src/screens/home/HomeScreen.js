@@ -13,7 +13,7 @@ import theme from '../../themes';
 
 const Connection = () => {
   const t = useT();
-  const { online } = useSyncStatus();
+  const online = useSyncStatus('online');
   const color = online ? 'good' : 'waiting';
   return (
     <View role='status' style={styles.connection}>

@@ -6,6 +6,7 @@ import RecordPicker from '../../components/RecordPicker';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useT } from '../../i18n';
+import { sortByName } from '../../i18n/names';
 import { useAccount } from '../../redux/hooks';
 import useThreads from './useThreads';
 
@@ -54,7 +55,7 @@ const MessagesScreen = ({ navigation }) => {
       {choosing && (
         <RecordPicker
           title={t('messages.write')}
-          records={contacts}
+          records={sortByName(contacts)}
           subtitleOf={({ role }) => t.role(role)}
           emptyHint={t(isGrower(account) ? 'messages.noInspector' : 'messages.noGrower')}
           onPick={open}

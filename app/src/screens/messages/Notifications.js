@@ -27,7 +27,7 @@ const Notifications = () => {
   );
 
   // A sync may bring several pages, so its arrivals are gathered until it ends.
-  const { syncing } = useSyncStatus();
+  const syncing = useSyncStatus('syncing');
   const [gathered, setGathered] = useState([]);
   useArrivals((arrivals) => setGathered((earlier) => earlier.concat(arrivals)));
   useEffect(() => {

@@ -33,8 +33,8 @@ const ThreadScreen = ({ route: { params } }) => {
   const t = useT();
   const account = useAccount();
   const threadId = threadIdOf(params);
-  const { threads, contacts, loading } = useThreads();
-  const thread = [...threads, ...contacts].find(({ id }) => id === threadId);
+  const { threads, contacts, loading } = useThreads(threadId);
+  const thread = threads[0] ?? contacts.find(({ id }) => id === threadId);
   const messages = useMemo(() => [...(thread?.messages ?? [])].reverse(), [thread]);
   useMarkRead(messages);
   return (

@@ -16,7 +16,7 @@ const GrowerLedgerScreen = ({ route: { params }, navigation }) => {
   const { growerId, month = thisMonth() } = params;
   const { ledger, weighings, loading } = useLedger(month, growerId);
   const grower = useRecord('growers', growerId);
-  const [line] = loading ? [] : ledger;
+  const [line] = ledger;
   const inOrder = useMemo(
     () => [...weighings].sort((a, b) => compareText(a.at, b.at)),
     [weighings],

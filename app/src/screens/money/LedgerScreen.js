@@ -18,18 +18,17 @@ const LedgerScreen = ({ navigation }) => {
   const [month, setMonth] = useState(thisMonth);
   const { ledger, loading } = useLedger(month);
   const totals = useMemo(() => totalEarnings(ledger), [ledger]);
-  const lines = loading ? [] : ledger;
   return (
     <RecordList
       title={t('money.ledger')}
       toolbar={<PeriodStepper value={month} onChange={setMonth} />}
       search={{ label: t('money.findGrower'), textsOf: growerTextsOf }}
-      records={lines}
+      records={ledger}
       loading={loading}
       keyOf={keyOf}
       emptyHint={t('money.noLeaf')}
       header={
-        lines.length > 0 && (
+        ledger.length > 0 && (
           <>
             <SummaryCard
               testID='ledger-total'

@@ -1,4 +1,3 @@
-import { today } from '@tea-grower/domain/calendar';
 import { sumOf } from '@tea-grower/domain/decimal';
 import { isGrower } from '@tea-grower/domain/roles';
 import { useMemo } from 'react';
@@ -8,9 +7,11 @@ import Button from '../../components/Button';
 import RecordList from '../../components/RecordList';
 import Row from '../../components/Row';
 import { useT } from '../../i18n';
-import { useAccount, useChanges, useRecords } from '../../redux/hooks';
+import { useAccount, useChanges } from '../../redux/hooks';
 import { availabilityDestinationOf } from './destinations';
-import { monthsAround } from './useRequests';
+import { useComingLeaf } from './useAvailability';
+
+const ROW_WITH_BUTTON = 150;
 
 const dateOf = (notice) => notice.date;
 
@@ -20,11 +21,8 @@ const AvailabilityScreen = ({ navigation }) => {
   const account = useAccount();
   const changes = useChanges();
   const isOwn = isGrower(account);
-  const { listed, loading } = useRecords('availability', monthsAround(0, 12));
-  const coming = useMemo(() => {
-    const from = today();
-    return listed.filter(({ date }) => date >= from).sort((a, b) => compareText(a.date, b.date));
-  }, [listed]);
+  const { notices, loading } = useComingLeaf();
+  const coming = useMemo(() => [...notices].sort((a, b) => compareText(a.date, b.date)), [notices]);
 
   const renderRow = (notice) => (
     <Row
@@ -60,7 +58,7 @@ const AvailabilityScreen = ({ navigation }) => {
       sections={{
         keyOf: dateOf,
         titleOf: t.day,
-        totalOf: isOwn ? undefined : (notices) => t.kg(sumOf(notices, ({ kg }) => kg)),
+        totalOf: isOwn ? undefined : (ofDay) => t.kg(sumOf(ofDay, ({ kg }) => kg)),
       }}
       emptyHint={t(
         isOwn ? 'requests.availability.noneGiven' : 'requests.availability.noneReceived',
@@ -73,6 +71,7 @@ const AvailabilityScreen = ({ navigation }) => {
             }
           : undefined
       }
+      rowHeight={isOwn ? undefined : ROW_WITH_BUTTON}
       renderRow={renderRow}
     />
   );

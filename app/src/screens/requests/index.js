@@ -6,6 +6,7 @@ import NewRequestScreen from './NewRequestScreen';
 import RequestScreen from './RequestScreen';
 import RequestsScreen from './RequestsScreen';
 import UnansweredRequests from './UnansweredRequests';
+import { useUnacknowledgedCount } from './useAvailability';
 import { useUnanswered } from './useRequests';
 
 const ANSWERERS = [...BUYER_ROLES, 'provider'];
@@ -61,6 +62,7 @@ export default {
       label: 'requests.availability.title',
       icon: 'leaf',
       who: BUYER_ROLES,
+      useCount: useUnacknowledgedCount,
       order: 16,
     },
   ],

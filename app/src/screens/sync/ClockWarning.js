@@ -4,7 +4,7 @@ import { useSyncStatus } from '../../redux/hooks';
 
 const ClockWarning = () => {
   const t = useT();
-  const { clockWrong } = useSyncStatus();
+  const clockWrong = useSyncStatus('clockWrong');
   return (
     clockWrong && (
       <Notice

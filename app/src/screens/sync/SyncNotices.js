@@ -5,11 +5,28 @@ import { useSyncStatus } from '../../redux/hooks';
 import ClockWarning from './ClockWarning';
 import SyncProgress from './SyncProgress';
 
+const FirstDownload = () => {
+  const t = useT();
+  const { progress, problem } = useSyncStatus();
+  if (!progress && !problem) return null;
+  return (
+    <>
+      <Notice
+        icon='cloud-download'
+        title={t('sync.state.downloading')}
+        message={problem ? t.problem(problem) : t('sync.explanation.downloading')}
+      />
+      <SyncProgress />
+    </>
+  );
+};
+
 /** What must not wait for someone to open the sync sheet. */
 const SyncNotices = () => {
   const t = useT();
   const navigation = useNavigation();
-  const { attention, firstDownloadDone, progress, problem } = useSyncStatus();
+  const attention = useSyncStatus('attention');
+  const firstDownloadDone = useSyncStatus('firstDownloadDone');
   return (
     <>
       {attention > 0 && (
@@ -20,16 +37,7 @@ const SyncNotices = () => {
         />
       )}
       <ClockWarning />
-      {!firstDownloadDone && (progress || problem) && (
-        <>
-          <Notice
-            icon='cloud-download'
-            title={t('sync.state.downloading')}
-            message={problem ? t.problem(problem) : t('sync.explanation.downloading')}
-          />
-          <SyncProgress />
-        </>
-      )}
+      {!firstDownloadDone && <FirstDownload />}
     </>
   );
 };

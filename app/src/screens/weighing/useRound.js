@@ -28,7 +28,9 @@ export default (askedGrowerId) => {
   const changes = useChanges();
   const askedGrower = useGrowerIndex().byId(askedGrowerId);
   const { entry: open, loading, isResumed, begin, edit, cancel, finish } = useEntry(askedGrower);
-  const history = useRecords('weighings', recentPeriods(useToday()));
+  const today = useToday();
+  const periods = useMemo(() => recentPeriods(today), [today]);
+  const history = useRecords('weighings', periods);
   const bags = useBags().byId;
   const [saved, setSaved] = useState(null);
   const isSaving = useRef(false);
