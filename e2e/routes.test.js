@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, today } from '../domain/calendar.js';
+import fingersOn from './support/fingers.js';
 import startWorld from './support/startWorld.js';
 
 const DAY = addDays(today(), 2);
@@ -47,12 +48,19 @@ test('stops come nearest first with the unlocated last, and can be dragged, adde
   await page.mouse.up();
   await collector.showing('1. Amara').waitFor();
 
+  const fingers = await fingersOn(collector);
+  await fingers.down(0, page.getByTestId('drag-3'));
+  await fingers.slide(0, collector.showing('1. Amara'));
+  await fingers.slide(0, collector.button('shared.next.day'));
+  await fingers.up(0);
+  await collector.showing('1. Bimal').waitFor();
+
   await collector.button('routes.addStop').click();
   await collector.showing('Sunil Perera').click();
   await collector.showing('4. Sunil Perera').waitFor();
   await collector.allSent();
   const { stopIds } = (await api.list('/routes')).find(({ date }) => date === DAY);
-  assert.deepEqual(stopIds, [unlocated, near, far, (await server.as('grower')).user.growerId]);
+  assert.deepEqual(stopIds, [far, unlocated, near, (await server.as('grower')).user.growerId]);
 
   await page.getByRole('tab', { name: collector.t('routes.views.map') }).click();
   await collector.text('routes.unlocated', { count: 2 }).waitFor();

@@ -25,6 +25,7 @@ export default () => {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     const element = node.parentElement;
+    if (node.data.includes('\uFFFD')) faults.push('an icon or a letter is unknown');
     // Icons are letters of a private alphabet.
     if (/[\p{L}\p{N}]/u.test(node.data) && isShown(element)) {
       texts.push(node.data);

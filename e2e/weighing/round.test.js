@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bagCode, growerCode } from '../../domain/codes.js';
 import fakeCamera from '../support/fakeCamera.js';
+import fingersOn from '../support/fingers.js';
 import gateWorld from './gateWorld.js';
 
 const measures = (weighings) =>
@@ -54,6 +55,30 @@ test('a grower takes one tap besides the digits, or two with another bag count',
     [anoma.name, 21.5, 1, 19.5],
     [bala.name, 42.5, 3, 37.5],
   ]);
+});
+
+test('each touch of the keypad counts once, even under the other thumb, and a slide does not', async (t) => {
+  const { anoma, atGate, arrived } = await gateWorld(t);
+  const gate = await atGate();
+  const fingers = await fingersOn(gate);
+  const key = (name) => gate.part(`key-${name}`);
+  await gate.scan(anoma.code);
+  await gate.named(anoma.name);
+
+  await key(2).tap();
+  await fingers.down(0, key(1));
+  await fingers.down(1, key('.'));
+  await fingers.up(0);
+  await fingers.up(1);
+  await fingers.down(0, key(9));
+  await fingers.slide(0, key(1));
+  await fingers.up(0);
+  await key(5).tap();
+  assert.equal(await valueOf(gate, 'grossKg'), '21.5');
+
+  await gate.saveButton.tap();
+  await gate.sent();
+  assert.deepEqual(measures(await arrived()), [[anoma.name, 21.5, 1, 19.5]]);
 });
 
 test('a factory desktop weighs by keyboard and USB scanner alone', async (t) => {

@@ -5,18 +5,22 @@ import styleFrom from '../themes/styleFrom';
 import BareText from './bare/Text';
 import { colored } from './Text';
 
-const UNKNOWN = 'help';
+// The browser tour fails on this mark.
+const UNKNOWN = 0xfffd;
 
 const sized = styleFrom((fontSize) => ({ fontSize }));
 
-/** A Material Design icon. It is decoration: the control around it carries the label. */
+/**
+ * A Material Design icon. It is decoration: the control around it carries the label. A browser has
+ * only the icons whose names are written whole in the app's code.
+ */
 const Icon = ({ name, color = 'ink', size = theme.sizes.icon, style }) => (
   <BareText
     aria-hidden
     allowFontScaling={false}
     style={[styles.icon, sized(size), colored(color), style]}
   >
-    {String.fromCodePoint(GLYPHS[name] ?? GLYPHS[UNKNOWN])}
+    {String.fromCodePoint(GLYPHS[name] ?? UNKNOWN)}
   </BareText>
 );
 
