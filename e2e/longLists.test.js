@@ -32,6 +32,17 @@ test('a long list draws a screenful of rows, and keeps its place under another s
   await inSight(phone, 'Grower 149');
   await phone.field('scanning.search').fill('Grower 7');
   await inSight(phone, /^Grower 7$/);
+
+  // Here the list is first drawn out of sight, under two screens.
+  await page.goto('/?screen=Weigh');
+  await page.getByTestId('screen-Growers').waitFor({ state: 'attached' });
+  await phone.button('common.back').click();
+  await phone.tab('Growers').click();
+  await inSight(phone, 'Sunil Perera');
+  assert.ok((await rows.count()) < 30);
+  await page.mouse.move(180, 400);
+  await page.mouse.wheel(0, 100_000);
+  await phone.showing('Grower 149').waitFor();
 });
 
 test('a long thread opens at its end, and follows a new message', async (t) => {

@@ -32,6 +32,11 @@ test('a grower writes to the inspector offline, who reads it and answers', async
   await inspector.page.getByRole('heading', { name: 'Leela Fernando' }).waitFor();
   await send(inspector, 'வெள்ளி வருகிறேன்');
   await whenSent(inspector);
+  await inspector.page.waitForFunction(() => {
+    const last = [...document.querySelectorAll('[data-testid=message]')].at(-1);
+    const { right, bottom } = last.getBoundingClientRect();
+    return last.contains(document.elementFromPoint(right - 10, bottom - 2));
+  });
   await inspector.screenshot('thread');
   await inspector.button('common.back').click();
   await inspector.button('messages.write').waitFor();

@@ -63,6 +63,11 @@ const Rows = ({
   }));
 
   const drawn = virtualizer.getVirtualItems();
+  // When the last row shrinks, the browser and the virtualizer each scroll up by that much.
+  const lastHeight = startsAtEnd && virtualizer.measurementsCache[items.length - 1]?.size;
+  useLayoutEffect(() => {
+    if (lastHeight && virtualizer.isAtEnd()) virtualizer.scrollToEnd();
+  }, [lastHeight, virtualizer]);
   const end = scrollMargin + virtualizer.getTotalSize();
   const aroundDrawn = {
     marginTop: startsAtEnd ? 'auto' : 0,

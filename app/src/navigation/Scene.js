@@ -10,11 +10,14 @@ const PAUSE_MS = 300;
 /** A screen that starts covered, such as another tab, is drawn in the first pause after a start. */
 const useIsDue = (isCovered) => {
   const isStoreOpen = useIsStoreOpen();
-  const [isDue, setDue] = useState(!isCovered);
-  if (!isCovered && !isDue) setDue(true);
+  // Two states, as React forgets an update made in rendering while a transition of that state waits.
+  const [wasShown, setShown] = useState(!isCovered);
+  const [hasPaused, setPaused] = useState(false);
+  if (!isCovered && !wasShown) setShown(true);
+  const isDue = wasShown || hasPaused;
   useEffect(() => {
     if (isDue || !isStoreOpen) return undefined;
-    const timer = setTimeout(() => startTransition(() => setDue(true)), PAUSE_MS);
+    const timer = setTimeout(() => startTransition(() => setPaused(true)), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [isDue, isStoreOpen]);
   return isDue;
