@@ -32,3 +32,19 @@ test('the browser keeps the app, and none of the answers from the API', async (t
     [],
   );
 });
+
+test('the chosen tab is on top in a browser that cannot skip covered screens', async (t) => {
+  const { open } = await startWorld(t);
+  const { page } = await open({ as: 'collector' });
+  await page.getByTestId('screen-DaySheet').waitFor({ state: 'attached' });
+
+  const onTop = await page.evaluate(() => {
+    for (const covered of document.querySelectorAll('[inert]')) {
+      covered.inert = false;
+      covered.style.contentVisibility = 'visible';
+    }
+    return document.elementFromPoint(180, 300).closest('[data-testid^=screen-]').dataset.testid;
+  });
+
+  assert.equal(onTop, 'screen-Home');
+});

@@ -57,7 +57,7 @@ test('a grower takes one tap besides the digits, or two with another bag count',
   ]);
 });
 
-test('each touch of the keypad counts once, even under the other thumb, and a slide does not', async (t) => {
+test('each touch of the keypad counts once and in order, even under the other thumb, and a slide does not', async (t) => {
   const { anoma, atGate, arrived } = await gateWorld(t);
   const gate = await atGate();
   const fingers = await fingersOn(gate);
@@ -68,17 +68,24 @@ test('each touch of the keypad counts once, even under the other thumb, and a sl
   await key(2).tap();
   await fingers.down(0, key(1));
   await fingers.down(1, key('.'));
-  await fingers.up(0);
   await fingers.up(1);
+  await fingers.up(0);
   await fingers.down(0, key(9));
   await fingers.slide(0, key(1));
   await fingers.up(0);
-  await key(5).tap();
-  assert.equal(await valueOf(gate, 'grossKg'), '21.5');
+  // A palm that rests on Save saves nothing.
+  await fingers.down(0, gate.saveButton);
+  await fingers.down(1, key(2));
+  await fingers.up(1);
+  await fingers.up(0);
+  assert.equal(await valueOf(gate, 'grossKg'), '21.2');
 
-  await gate.saveButton.tap();
+  await fingers.down(0, key(5));
+  await fingers.down(1, gate.saveButton);
+  await fingers.up(1);
+  await fingers.up(0);
   await gate.sent();
-  assert.deepEqual(measures(await arrived()), [[anoma.name, 21.5, 1, 19.5]]);
+  assert.deepEqual(measures(await arrived()), [[anoma.name, 21.25, 1, 19.2]]);
 });
 
 test('a factory desktop weighs by keyboard and USB scanner alone', async (t) => {

@@ -25,7 +25,12 @@ const Icon = ({ name, color = 'ink', size = theme.sizes.icon, style }) => (
 );
 
 const styles = StyleSheet.create({
-  icon: { fontFamily: 'MaterialDesignIcons', fontWeight: 'normal', userSelect: 'none' },
+  icon: {
+    flexShrink: 0,
+    fontFamily: 'MaterialDesignIcons',
+    fontWeight: 'normal',
+    userSelect: 'none',
+  },
 });
 
 export default Icon;

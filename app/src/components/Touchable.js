@@ -4,7 +4,8 @@ import Pressable from './bare/Pressable';
 
 /**
  * Anything that can be tapped: large enough for a thumb, with a role, and dimmed while pressed.
- * `isKey` is for a keypad, which never scrolls and must keep up with two thumbs.
+ * `isKey` is for a keypad, which never scrolls and must keep up with two thumbs. Its key that
+ * `isFinal` takes no touch that another has followed.
  */
 const Touchable = ({ role = 'button', label, style, ...props }) => (
   <Pressable role={role} aria-label={label} style={[styles.target, style]} {...props} />

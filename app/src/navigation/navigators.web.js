@@ -61,7 +61,8 @@ const Tabs = ({ tabBar, ...props }) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  covered: { contentVisibility: 'hidden' },
+  // Older browsers draw it all the same, so it also lies underneath.
+  covered: { contentVisibility: 'hidden', zIndex: -1 },
 });
 
 export const createStackNavigator = createNavigatorFactory(Stack);

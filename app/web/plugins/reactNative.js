@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const FOR_THE_APP = fileURLToPath(new URL('../reactNative.js', import.meta.url));
@@ -9,7 +10,7 @@ const reactNative = () => ({
   resolveId: {
     filter: { id: /^react-native$/ },
     handler(_, importer) {
-      const isLibrary = importer.includes('/node_modules/');
+      const isLibrary = path.relative(FOR_THE_APP, importer).includes('node_modules');
       return this.resolve(isLibrary ? 'react-native-web' : FOR_THE_APP, importer);
     },
   },

@@ -1,7 +1,7 @@
 import { Pressable as NativePressable } from 'react-native';
 import theme from '../../themes';
 
-const Pressable = ({ style, isKey, ...props }) => (
+const Pressable = ({ style, isKey, isFinal, ...props }) => (
   <NativePressable style={({ pressed }) => [style, pressed && theme.pressed]} {...props} />
 );
 

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,8 +15,7 @@ export const Shifted = ({ shift, style, ...props }) => {
   return <Animated.View style={[style, following]} {...props} />;
 };
 
-/** Writes how far it is dragged into `shift`, and tells when that starts and ends. */
-export const DragHandle = ({ shift, onLift, onDrop, testID }) => {
+const Draggable = ({ shift, onLift, onDrop, testID }) => {
   const pan = usePanGesture({
     testID,
     minDistance: 2,
@@ -42,3 +42,10 @@ export const DragHandle = ({ shift, onLift, onDrop, testID }) => {
     </GestureDetector>
   );
 };
+
+/**
+ * Writes how far it is dragged into `shift`, and tells when that starts and ends. A gesture costs as
+ * much to set up as the rest of its row, so the rows are drawn first.
+ */
+export const DragHandle = (props) =>
+  useDeferredValue(true, false) ? <Draggable {...props} /> : <Grip />;

@@ -57,7 +57,13 @@ const Keypad = ({ onKey, onSave }) => {
       </View>
       <View style={styles.side}>
         {keyFor('+', styles.add)}
-        <Touchable isKey onPress={onSave} style={[styles.key, styles.save]} testID='save-weighing'>
+        <Touchable
+          isKey
+          isFinal
+          onPress={onSave}
+          style={[styles.key, styles.save]}
+          testID='save-weighing'
+        >
           <Icon name='check' color='ground' size={32} />
           <Text variant='fixed' color='ground' align='center' style={styles.saveLabel}>
             {t('common.save')}

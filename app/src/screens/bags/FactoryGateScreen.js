@@ -10,7 +10,7 @@ import Text from '../../components/Text';
 import { useT } from '../../i18n';
 import { sortByName } from '../../i18n/names';
 import { useAccount, useRecords } from '../../redux/hooks';
-import useToday from '../weighing/useToday';
+import useToday from '../../components/useToday';
 import BothWaysNotices from './BothWaysNotices';
 import CheckButton from './CheckButton';
 import LorryCard from './LorryCard';

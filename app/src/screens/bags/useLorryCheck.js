@@ -13,7 +13,7 @@ import useScanner from '../../components/scanning/useScanner';
 import { useT } from '../../i18n';
 import { useChanges, useDraft, useRecords } from '../../redux/hooks';
 import { buzz } from '../../services/buzz';
-import useToday from '../weighing/useToday';
+import useToday from '../../components/useToday';
 import useBags from './useBags';
 
 /**

@@ -72,7 +72,6 @@ const HomeScreen = ({ navigation }) => {
               onPress: () => navigation.navigate(screen, params),
             }))}
           />
-          <Slot name='foot' />
         </View>
       </View>
     </Screen>

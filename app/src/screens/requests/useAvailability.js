@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useRecords } from '../../redux/hooks';
-import useToday from '../weighing/useToday';
+import useToday from '../../components/useToday';
 import { monthsAround } from './useRequests';
 
 /** The notices of leaf that will be ready, from today on, in no order. */

@@ -7,7 +7,7 @@ import Row from '../../components/Row';
 import { useT } from '../../i18n';
 import { sortByName } from '../../i18n/names';
 import { useAccount, useRecords } from '../../redux/hooks';
-import useToday from '../weighing/useToday';
+import useToday from '../../components/useToday';
 import useDayRecords from './useDayRecords';
 import useWeighedIds from './useWeighedIds';
 

@@ -8,7 +8,7 @@ import SummaryCard from '../../components/SummaryCard';
 import { useT } from '../../i18n';
 import { useAccount, useRecords } from '../../redux/hooks';
 import paramsOf from './paramsOf';
-import useToday from './useToday';
+import useToday from '../../components/useToday';
 import WeighingRow from './WeighingRow';
 
 const textsOf = ({ id, growerName, leafBookNo, weigherName }) => [

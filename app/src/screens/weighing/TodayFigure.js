@@ -4,7 +4,7 @@ import Badge from '../../components/Badge';
 import BandFigure from '../../components/BandFigure';
 import { useT } from '../../i18n';
 import { useAccount, useRecords } from '../../redux/hooks';
-import useToday from './useToday';
+import useToday from '../../components/useToday';
 
 /** Today's net kg: a collector's own, or everything that the office sees. */
 const TodayFigure = () => {

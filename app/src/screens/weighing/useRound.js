@@ -19,7 +19,7 @@ import { latestPosition, watchLocation } from '../../services/location';
 import useBags from '../bags/useBags';
 import confirmDoubts from './confirmDoubts';
 import useEntry, { DRAFT, isBegun } from './useEntry';
-import useToday from './useToday';
+import useToday from '../../components/useToday';
 
 /** The round at the scale: who is being weighed, what is typed, and the last weighing saved. */
 export default (askedGrowerId) => {
