@@ -17,6 +17,8 @@ const Header = ({ title, leading, actions }) => {
   const { key } = useRoute();
   const isTab = useContext(TabContext);
   const isFirst = useNavigationState((state) => state.routes[0].key === key);
+  // The other tabs' clouds would be drawn again at every save, for nobody.
+  const isChosenTab = useNavigationState(({ routes, index }) => isTab && routes[index].key === key);
   const hasBack = !isTab && !isFirst;
   return (
     <View style={[styles.header, hasBack && styles.withBack]}>
@@ -32,7 +34,7 @@ const Header = ({ title, leading, actions }) => {
           leading
         )}
       </View>
-      {isTab && <Slot name='status' />}
+      {isChosenTab && <Slot name='status' />}
       {actions}
     </View>
   );
