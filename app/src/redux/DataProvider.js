@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Provider, useSelector, useStore } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import connect from './connect';
@@ -7,10 +7,22 @@ import { selectAccountKey } from './sessionSlice';
 import shareSession from './shareSession';
 import createStore from './store';
 
-const ConnectionProvider = ({ children }) => {
+const connectionOf = (store) => selectAccountKey(store.getState()) && connect(store);
+
+/** The screens change account only once that is on disk, so that no restart undoes what they showed. */
+const ConnectionProvider = ({ persistor, children }) => {
   const store = useStore();
   const accountKey = useSelector(selectAccountKey);
-  const connection = useMemo(() => accountKey && connect(store), [store, accountKey]);
+  const [connection, setConnection] = useState(() => connectionOf(store));
+  const connectedKey = useRef(accountKey);
+  useEffect(() => {
+    persistor.flush().then(() => {
+      const key = selectAccountKey(store.getState());
+      if (key !== accountKey || key === connectedKey.current) return;
+      connectedKey.current = key;
+      setConnection(connectionOf(store));
+    });
+  }, [store, persistor, accountKey]);
   useEffect(() => shareSession(store), [store]);
   useEffect(() => connection?.start(), [connection]);
   return <ConnectionContext value={connection}>{children}</ConnectionContext>;
@@ -22,7 +34,7 @@ const DataProvider = ({ children }) => {
   return (
     <Provider store={store}>
       <PersistGate persistor={persistor}>
-        <ConnectionProvider>{children}</ConnectionProvider>
+        <ConnectionProvider persistor={persistor}>{children}</ConnectionProvider>
       </PersistGate>
     </Provider>
   );

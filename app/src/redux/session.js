@@ -40,7 +40,9 @@ export const useSession = () => {
     };
     // Signing out needs no signal. The account's queue stays on the phone for its next sign-in.
     const signOut = () => {
-      const { address, refreshToken } = selectSession(store.getState());
+      const session = selectSession(store.getState());
+      if (!session) return;
+      const { address, refreshToken } = session;
       store.dispatch(signedOut());
       clientFor(store, address)('post', '/auth/logout', { body: { refreshToken } }).catch(() => {});
     };

@@ -1,7 +1,7 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { PERSIST, persistReducer, persistStore, REHYDRATE, FLUSH } from 'redux-persist';
 import openStorage from '../services/storage';
-import session, { selectSession } from './sessionSlice';
+import session from './sessionSlice';
 import settings from './settingsSlice';
 
 /** The session and small settings. Records are too many for this store: sync/ holds them. */
@@ -20,13 +20,5 @@ export default () => {
         serializableCheck: { ignoredActions: [PERSIST, REHYDRATE, FLUSH], ignoreState: true },
       }),
   });
-  const persistor = persistStore(store);
-  // redux-persist writes on a timer, which would wait behind the drawing of the next screen.
-  let written = selectSession(store.getState());
-  store.subscribe(() => {
-    if (selectSession(store.getState()) === written) return;
-    written = selectSession(store.getState());
-    persistor.flush();
-  });
-  return { store, persistor };
+  return { store, persistor: persistStore(store) };
 };
