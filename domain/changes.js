@@ -73,13 +73,15 @@ export const withInitials = (fields, values) => {
  * Throws a Problem if the kind's rules refuse either.
  */
 export const applyChange = (kind, { op, id }, values, before, context) => {
+  // Each draft is a new object, so it is finished in place.
   const settle = (draft, earlier) => {
     const known = { before: earlier, ...context };
-    const record = { ...draft, ...kind.derive?.(draft, known) };
+    const record = Object.assign(draft, kind.derive?.(draft, known));
     kind.check?.(record, known);
     return record;
   };
-  if (op === 'create') return { record: settle(withInitials(kind.fields, { id, ...values })) };
+  if (op === 'create')
+    return { record: settle(Object.assign(withInitials(kind.fields, values), { id })) };
   if (op === 'update') return { record: settle({ ...before, ...values }, before) };
   const action = actionOf(kind, op);
   const spawned = action.spawn?.(before, values, context);

@@ -129,10 +129,17 @@ export const month = (options) =>
     options,
   );
 
+// What phones send. Writing a date out again is slow, and would change nothing.
+const KEPT_FORM = /:\d\d\.\d{3}Z$/;
+
 const INSTANT = z.iso
   .datetime({ offset: true, error: 'date_invalid', abort: true })
   .regex(/^(19|2\d)/, 'date_invalid')
-  .overwrite((value) => (Number.isNaN(Date.parse(value)) ? value : new Date(value).toISOString()));
+  .overwrite((value) =>
+    KEPT_FORM.test(value) || Number.isNaN(Date.parse(value))
+      ? value
+      : new Date(value).toISOString(),
+  );
 
 /** A moment in time, kept as ISO text in UTC so that it sorts as text. */
 export const instant = (options) => field('text', INSTANT, options);

@@ -9,7 +9,9 @@ const sortKeys = (key, value) =>
 
 /** JSON that is the same for equal values, whatever their key order and null fields. */
 export const canonicalJson = (value) =>
-  JSON.stringify(value, typeof value === 'object' ? sortKeys : undefined);
+  Number.isFinite(value)
+    ? String(value)
+    : JSON.stringify(value, typeof value === 'object' ? sortKeys : undefined);
 
 export const sameValue = (a, b) =>
   a === b ||

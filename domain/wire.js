@@ -45,6 +45,9 @@ const packRun = (rows) => {
   return run;
 };
 
+const isSameShape = (names, others) =>
+  names.length === others?.length && names.every((name, index) => name === others[index]);
+
 /**
  * Turns rows into runs of columns, in order: like values side by side gzip far smaller. A run is
  * the neighbouring rows with the same field names.
@@ -53,8 +56,8 @@ export const packRows = (rows) => {
   const runs = [];
   let shape;
   for (const row of rows) {
-    const rowShape = Object.keys(row).join();
-    if (rowShape !== shape) runs.push([]);
+    const rowShape = Object.keys(row);
+    if (!isSameShape(rowShape, shape)) runs.push([]);
     shape = rowShape;
     runs.at(-1).push(row);
   }
