@@ -1,33 +1,41 @@
-import { Lru } from 'toad-cache';
 import cachedBy from '../../domain/cachedBy.js';
 
 /*
- * Thousands of growers download the same centres, services and inspectors, so a process keeps them.
- * None can be stale: each is kept under its row of the feed, which the record's next change deletes.
- * Only a restore uses a row's number again, and that begins an epoch.
+ * Thousands of growers begin by downloading the same centres, services and inspectors, so a process
+ * keeps each district's channel. It cannot be stale: any change to one of its records adds a row to
+ * the channel, which is looked for on every use. Only a restore uses a row's number again, and that
+ * begins an epoch.
  */
-const RECORDS_KEPT = 5000;
-
 const shelfOf = cachedBy(() => ({}));
 
-const isShared = ({ channel }) => channel.startsWith('districtGrowers:');
+export const isDistrictChannel = (channel) => channel.startsWith('districtGrowers:');
 
-/** Gives a reader the records that some rows of the feed name, from memory if it can. */
-export default async (reader, epoch, rows) => {
-  const shelf = shelfOf(reader.db);
-  if (shelf.epoch !== epoch) Object.assign(shelf, { epoch, bySeq: new Lru(RECORDS_KEPT) });
-  const { bySeq } = shelf;
+const rowsOf = (db, channel) =>
+  db.selectFrom('feed').select(['seq', 'kind', 'recordId']).where('channel', '=', channel);
 
-  const missing = rows.filter((row) => {
-    const kept = isShared(row) && bySeq.get(row.seq);
-    const isKept = kept && kept.record.id === row.recordId && kept.channels.includes(row.channel);
-    if (isKept) reader.knownOf(row.kind).set(row.recordId, kept.record);
-    return !isKept;
+const load = async (reader, channel, upTo) => {
+  const rows = await rowsOf(reader.db, channel).where('seq', '<=', upTo).orderBy('seq').execute();
+  await reader.preloadEach(rows);
+  return rows.map(({ seq, kind, recordId }) => {
+    const record = reader.knownOf(kind).get(recordId);
+    // One that has left the channel changes without a sign in it.
+    const isInChannel = reader.resources[kind].channelsOf(record).includes(channel);
+    return { seq, kind, recordId, record: isInChannel ? record : undefined };
   });
-  await reader.preloadEach(missing);
+};
 
-  for (const { kind, recordId } of missing.filter(isShared)) {
-    const record = await reader.getStored(kind, recordId);
-    bySeq.set(record.seq, { record, channels: reader.resources[kind].channelsOf(record) });
-  }
+/** A district channel's rows of the feed up to `head`, in order. Most come with their `record`. */
+export default async (reader, channel, head) => {
+  const shelf = shelfOf(reader.db);
+  if (shelf.epoch !== head.epoch) Object.assign(shelf, { epoch: head.epoch, byChannel: new Map() });
+  const { byChannel } = shelf;
+
+  const kept = byChannel.get(channel);
+  const hasChanged = () =>
+    rowsOf(reader.db, channel).where('seq', '>', kept.upTo).limit(1).executeTakeFirst();
+  if (kept && !(await hasChanged())) return kept.rows.filter(({ seq }) => seq <= head.seq);
+
+  const rows = await load(reader, channel, head.seq);
+  byChannel.set(channel, { upTo: head.seq, rows });
+  return rows;
 };

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { readHead } from '../store/history.js';
-import loadRecords from './loadRecords.js';
+import districtFeed, { isDistrictChannel } from './districtFeed.js';
 
 export const keyOf = (kind, id) => `${kind}/${id}`;
 
@@ -50,7 +50,17 @@ export const countUnread = async (db, actor, cursor) => {
   return total;
 };
 
-const readFeed = async (db, walks, head, { kind, limit, skip }) => {
+const readRows = async (reader, walk, head, kind, count) => {
+  if (walk.after === 0 && !kind && isDistrictChannel(walk.channel))
+    return (await districtFeed(reader, walk.channel, head)).slice(0, count);
+  return unread(reader.db, walk, head, kind)
+    .select(['seq', 'kind', 'recordId'])
+    .orderBy('seq')
+    .limit(count)
+    .execute();
+};
+
+const readFeed = async (reader, walks, head, { kind, limit, skip }) => {
   const found = new Map();
   const cursor = { head, read: {}, leaving: {} };
   let more = false;
@@ -58,19 +68,15 @@ const readFeed = async (db, walks, head, { kind, limit, skip }) => {
     let { after } = walk;
     if (!more && after < head.seq) {
       const wanted = limit + skip.size + 1;
-      const rows = await unread(db, walk, head, kind)
-        .select(['seq', 'kind', 'recordId'])
-        .orderBy('seq')
-        .limit(wanted)
-        .execute();
-      for (const { seq, kind: rowKind, recordId } of rows) {
+      const rows = await readRows(reader, walk, head, kind, wanted);
+      for (const { seq, kind: rowKind, recordId, record } of rows) {
         const key = keyOf(rowKind, recordId);
         if (!skip.has(key)) {
           const earlier = found.get(key);
           more = !earlier && found.size >= limit;
           if (more) break;
           const horizon = Math.max(walk.horizon, earlier?.horizon ?? 0);
-          found.set(key, { channel: walk.channel, seq, kind: rowKind, recordId, horizon });
+          found.set(key, { kind: rowKind, recordId, horizon, record });
         }
         after = seq;
       }
@@ -83,13 +89,16 @@ const readFeed = async (db, walks, head, { kind, limit, skip }) => {
   return { entries: [...found.values()], cursor, more };
 };
 
-/** Sorts loaded records, given as { kind, recordId, horizon }, into those in the account's view and those gone. */
+/**
+ * Sorts records into those in the account's view and those gone. Each is { kind, recordId, horizon },
+ * and is loaded or comes with its `record`.
+ */
 export const sortByView = (reader, actor, entries) => {
   const visible = [];
   const gone = [];
-  for (const { kind, recordId, horizon = Infinity } of entries) {
+  for (const { kind, recordId, horizon = Infinity, record: given } of entries) {
     const resource = reader.resources[kind];
-    const record = reader.knownOf(kind).get(recordId);
+    const record = given ?? reader.knownOf(kind).get(recordId);
     if (!record.deleted && resource.isVisible(record, actor)) visible.push({ resource, record });
     else if (record.createdSeq <= horizon) gone.push({ resource, record });
   }
@@ -102,11 +111,11 @@ export const sortByView = (reader, actor, entries) => {
  */
 export default async (reader, actor, since, { kind, limit, skip = new Set(), head }) => {
   const upTo = head ?? (await readHead(reader.db));
-  const { entries, cursor, more } = await readFeed(reader.db, planWalks(actor, since), upTo, {
+  const { entries, cursor, more } = await readFeed(reader, planWalks(actor, since), upTo, {
     kind,
     limit,
     skip,
   });
-  await loadRecords(reader, upTo.epoch, entries);
+  await reader.preloadEach(entries.filter(({ record }) => !record));
   return { cursor, more, ...sortByView(reader, actor, entries) };
 };

@@ -69,6 +69,25 @@ test('a grower’s first sync has each centre as it is now, though the server ke
   assert.deepEqual(await seen(), [undefined, ['Renamed', true]]);
   await edit({ name: 'Moved' });
   assert.deepEqual(await seen(), [undefined, ['Moved', true]]);
+  await edit({ district: 'Ratnapura' });
+  assert.deepEqual(await seen(), [
+    ['Moved', false],
+    ['Moved', true],
+  ]);
+});
+
+test('a grower’s first sync in small pages brings what one page does', async (t) => {
+  const server = await serverFor(t);
+  const grower = await server.register();
+  const download = async (limit, cursor) => {
+    const reply = await grower.post('/sync', { clock: Date.now(), limit, cursor });
+    const records = Object.values(reply.records ?? {}).flatMap((runs) => unpackRows(runs));
+    return reply.more ? [...records, ...(await download(limit, reply.cursor))] : records;
+  };
+
+  const whole = await download(1000);
+  assert.ok(whole.some(({ name }) => name === 'Kuruwita'));
+  for (const limit of [1, 3]) assert.deepEqual(new Set(await download(limit)), new Set(whole));
 });
 
 test('a long batch that fails late is sent again change by change, and saves each once', async (t) => {
