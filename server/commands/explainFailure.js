@@ -1,4 +1,3 @@
-import pg from 'pg';
 import OperatorError from './OperatorError.js';
 
 const LISTEN_ADVICE = {
@@ -15,7 +14,8 @@ export default (error) => {
   if (syscall === 'listen') return LISTEN_ADVICE[code]?.(error) ?? message;
   if (syscall === 'getaddrinfo')
     return `There is no host ${error.hostname}. Check --host and DATABASE_URL.`;
-  if (syscall === 'connect' || error instanceof pg.DatabaseError) {
+  // Only PostgreSQL's own errors have a severity.
+  if (syscall === 'connect' || error.severity) {
     return `PostgreSQL cannot be used: ${message}. Check DATABASE_URL.`;
   }
   if (code?.startsWith?.('SQLITE_')) return `The data cannot be used: ${message}`;

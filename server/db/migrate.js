@@ -9,7 +9,9 @@ const getMigrations = async () => {
   return Object.fromEntries(await Promise.all(files.map(load)));
 };
 
-export default async (db) => {
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+/** Brings the tables up to date, or else up to the migration named `last`. */
+export default async (db, last) => {
+  const migrator = new Migrator({ db, provider: { getMigrations } });
+  const { error } = await (last ? migrator.migrateTo(last) : migrator.migrateToLatest());
   if (error) throw error;
 };

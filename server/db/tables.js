@@ -25,7 +25,7 @@ const addColumn = (table, [name, definition]) => {
   });
 };
 
-const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 /** A table keyed by several columns has small rows, which SQLite then keeps in the key's own tree. */
 export const createTable = (db, name, columns, key = ['id']) =>

@@ -26,7 +26,7 @@ const readWeighings = async (reader, factoryId, month) => {
     .where('at', '>=', from)
     .where('at', '<', until)
     .execute();
-  return rows.map(reader.resources.weighings.fromRow);
+  return rows.map(reader.resources.weighings.fromRowOf(WEIGHING_COLUMNS));
 };
 
 const readGrowers = async (reader, factoryId) =>

@@ -90,7 +90,9 @@ export const performChange = async (tx, actor, change, delivery = {}) => {
   if (rule.allow && !rule.allow(context)) throw new Problem('forbidden');
   if (context.spawned && (await tx.getStored(change.kind, context.spawned.id)))
     throw new Problem('id_conflict');
-  const record = Object.assign(context.record, await rule.prepare?.(context), isCreate && origin);
+  const prepared = await rule.prepare?.(context);
+  // Adding to a record that lacks some columns is far slower.
+  const record = Object.assign(resource.complete(context.record), prepared, isCreate && origin);
 
   context.record = isCreate
     ? tx.insert(change.kind, record)

@@ -30,22 +30,28 @@ export default class Reader {
     for (const [kind, ids] of Object.entries(idsByKind)) await this.preload(kind, ids);
   }
 
-  /** The record under an id, even if it is deleted. */
-  async getStored(kind, id) {
+  /** One step for all three ways to get a record, as a batch makes thousands of these calls. */
+  async lookUp(kind, id, { follows, isLive }) {
     const known = this.knownOf(kind);
     if (id && !known.has(id)) await this.preload(kind, [id]);
-    return known.get(id);
+    const record = known.get(id);
+    if (follows && record?.mergedInto)
+      return this.lookUp(kind, record.mergedInto, { follows, isLive });
+    return isLive && record?.deleted ? undefined : record;
+  }
+
+  /** The record under an id, even if it is deleted. */
+  getStored(kind, id) {
+    return this.lookUp(kind, id, {});
   }
 
   /** As `getStored`, but a record that was merged into another gives that one. */
-  async follow(kind, id) {
-    const record = await this.getStored(kind, id);
-    return record?.mergedInto ? this.follow(kind, record.mergedInto) : record;
+  follow(kind, id) {
+    return this.lookUp(kind, id, { follows: true });
   }
 
-  async get(kind, id) {
-    const record = await this.follow(kind, id);
-    return record?.deleted ? undefined : record;
+  get(kind, id) {
+    return this.lookUp(kind, id, { follows: true, isLive: true });
   }
 
   /** Kysely, for queries of your own. Values come back as stored: see db/tables.js. */
@@ -55,12 +61,12 @@ export default class Reader {
 
   /** The records whose fields equal those in `where`. `refine` may add to the Kysely query. */
   async find(kind, where, refine = (query) => query) {
-    const { toRow, fromRow } = this.resources[kind];
+    const { toColumns, fromRow } = this.resources[kind];
     const db = await this.query();
     const query = db
       .selectFrom(kind)
       .selectAll()
-      .where((eb) => eb.and([eb('deleted', '=', eb.lit(0)), eb.and(toRow(where))]));
+      .where((eb) => eb.and([eb('deleted', '=', eb.lit(0)), eb.and(toColumns(where))]));
     const records = (await refine(query).execute()).map(fromRow);
     records.forEach((record) => this.knownOf(kind).set(record.id, record));
     return records;

@@ -1,11 +1,9 @@
 import chunks from '../../domain/chunks.js';
-import { withInitials } from '../../domain/changes.js';
 import { changedFields } from '../../domain/sameValue.js';
 import { randomToken } from '../ids.js';
 import Reader from './Reader.js';
 
 const ROWS_IN_LOT = 500;
-const LOTS_AT_ONCE = 8;
 
 /**
  * Writes records and publishes them to the feed that phones pull from. Writes are gathered and sent
@@ -29,7 +27,7 @@ export default class Transaction extends Reader {
     const stamped = resource.stamp
       ? { ...draft, ...resource.stamp(draft, before, this.now) }
       : draft;
-    const record = withInitials(resource.columns, stamped);
+    const record = resource.complete(stamped);
     if (before && Object.keys(changedFields(before, record)).length === 0) return before;
     const key = `${kind}/${record.id}`;
     const { stored } = this.unwritten.get(key) ?? { stored: before };
@@ -95,10 +93,10 @@ export default class Transaction extends Reader {
   }
 
   async rewrite({ resource, record, stored }) {
-    const { name: kind, toRow, channelsOf } = resource;
+    const { name: kind, toColumns, channelsOf } = resource;
     await this.db
       .updateTable(kind)
-      .set(toRow(changedFields(stored, record)))
+      .set(toColumns(changedFields(stored, record)))
       .where('id', '=', record.id)
       .execute();
     const formerChannels = channelsOf(stored);
@@ -115,28 +113,38 @@ export default class Transaction extends Reader {
    * A row is written after the rows that it points to: new ones in the order of the kinds, then
    * edits. While any foreign key is unmet, SQLite searches whole tables for each row that is added.
    */
-  async send() {
-    const entries = [...this.unwritten.values()];
-    this.unwritten.clear();
-    entries.forEach((entry) => this.publish(entry));
+  async insertNew(options) {
+    for (const entry of this.unwritten.values()) this.publish(entry);
     const tables = [...new Set([...Object.keys(this.resources), ...this.newRows.keys()])];
     const lots = tables.flatMap((table) =>
       chunks(this.newRows.get(table) ?? [], ROWS_IN_LOT).map((rows) => ({ table, rows })),
     );
+    this.unwritten.clear();
     this.newRows.clear();
-    for (const some of chunks(lots, LOTS_AT_ONCE)) await this.insertRows(this.db, some);
-    for (const entry of entries.filter(({ stored }) => stored)) await this.rewrite(entry);
+    return lots.length > 0 && this.insertRows(this.db, lots, options);
   }
 
-  /** Starts writing what is gathered, and lets the caller work on. A later flush reports a failure. */
-  async startFlush() {
-    await this.sending;
-    this.sending = this.send();
+  /** New rows go at once, so that the database has work in hand. Edits wait for all `earlier` writes. */
+  async send(earlier, options) {
+    const edits = [...this.unwritten.values()].filter(({ stored }) => stored);
+    const inserting = this.insertNew(options);
+    const outcomes = await Promise.allSettled([earlier, inserting]);
+    const failure = outcomes.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
+    for (const entry of edits) await this.rewrite(entry);
+  }
+
+  /**
+   * Starts writing what is gathered, and lets the caller work on. A later flush reports a failure.
+   * `checkKeys` says that no record points to one yet to be made, so foreign keys can be checked now.
+   */
+  startFlush({ checkKeys = false } = {}) {
+    this.sending = this.send(this.sending, { checkKeys });
     this.sending.catch(() => {});
   }
 
   async flush() {
-    await this.startFlush();
+    this.startFlush();
     await this.sending;
   }
 }

@@ -4,9 +4,9 @@ import { beginEpoch } from './history.js';
 import Reader from './Reader.js';
 import Transaction from './Transaction.js';
 
-/** Opens the database (see db/connect.js for `location`), and brings its tables up to date. */
-export default async (location, resources) => {
-  const db = connect(location);
+/** Opens the database (see db/connect.js for `location` and `options`), and brings its tables up to date. */
+export default async (location, resources, options) => {
+  const db = connect(location, options);
 
   /**
    * Runs `work(tx)` in one transaction, and answers only after the commit. Writers take turns on

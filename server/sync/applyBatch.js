@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { inputFieldsOf, referencesOf } from '../../domain/changes.js';
 import { ANY_ID, CLIENT_ID, instant } from '../../domain/fields.js';
 import { parseFields } from '../../domain/parseFields.js';
@@ -26,15 +27,23 @@ const checkedChange = (tx, change) => {
     : { ...change, ...parseFields(MADE_AT, change) };
 };
 
-const preloadFor = (tx, changes) => {
-  const wanted = [];
-  for (const change of changes.filter((one) => isWellFormed(tx.resources, one))) {
-    const fields = inputFieldsOf(tx.resources[change.kind].kind, change.op);
-    for (const { kind, id } of [change, ...referencesOf(fields, change.fields)]) {
-      if (ANY_ID.test(id)) wanted.push({ kind, recordId: id });
+const preloadFor = async (tx, batches) => {
+  const idsByKind = { users: new Set(batches.map(({ userId }) => userId)) };
+  const want = ({ kind, id }) => {
+    (idsByKind[kind] ??= new Set()).add(id);
+  };
+  for (const change of batches.flatMap(({ changes }) => changes)) {
+    if (isWellFormed(tx.resources, change)) {
+      const fields = inputFieldsOf(tx.resources[change.kind].kind, change.op);
+      want(change);
+      referencesOf(fields, change.fields).forEach(want);
     }
   }
-  return tx.preloadEach(wanted);
+  for (const [kind, ids] of Object.entries(idsByKind))
+    await tx.preload(
+      kind,
+      [...ids].filter((id) => ANY_ID.test(id)),
+    );
 };
 
 /** Leaf that a suspended collector took before they knew is still the grower's, so it comes in. */
@@ -79,25 +88,41 @@ const startAttempt = (userId, delivery) => {
 };
 
 // The database writes each run of this many changes while the next is being checked.
-const CHANGES_AHEAD = 50;
+const CHANGES_AHEAD = 100;
 
-const applyTogether = (store, attempt, changes) =>
-  store.write(async (tx) => {
-    await preloadFor(tx, changes);
+const applyOrRefuse = async (tx, attempt, change, index) => {
+  const { writeCount } = tx;
+  try {
+    await attempt.perform(tx, change, index);
+  } catch (error) {
+    if (!(error instanceof Problem) || tx.writeCount !== writeCount) throw error;
+    attempt.refuse(tx, change, index, error);
+  }
+};
+
+/** Applies batches in order, and lists what each left `unsaved`. Throws if a change breaks `tx`. */
+export const applyTogether = async (tx, batches) => {
+  await preloadFor(tx, batches);
+  const results = [];
+  let count = 0;
+  for (const { userId, changes, delivery } of batches) {
+    const attempt = startAttempt(userId, delivery);
     for (const [index, change] of changes.entries()) {
-      if (index % CHANGES_AHEAD === 0) await tx.startFlush();
-      const { writeCount } = tx;
-      try {
-        await attempt.perform(tx, change, index);
-      } catch (error) {
-        if (!(error instanceof Problem) || tx.writeCount !== writeCount) throw error;
-        attempt.refuse(tx, change, index, error);
+      await applyOrRefuse(tx, attempt, change, index);
+      count += 1;
+      if (count % CHANGES_AHEAD === 0) {
+        tx.startFlush({ checkKeys: true });
+        await nextTurn();
       }
     }
-    return { unsaved: attempt.unsaved, tx };
-  });
+    results.push({ unsaved: attempt.unsaved, tx });
+  }
+  return results;
+};
 
-const applySingly = async (store, attempt, changes, log) => {
+/** Gives each change of a batch a transaction of its own, so that one that fails stops no other. */
+export const applySingly = async (store, { userId, changes, delivery, log }) => {
+  const attempt = startAttempt(userId, delivery);
   for (const [index, change] of changes.entries()) {
     try {
       await store.write((tx) => attempt.perform(tx, change, index));
@@ -111,17 +136,4 @@ const applySingly = async (store, attempt, changes, log) => {
     }
   }
   return { unsaved: attempt.unsaved };
-};
-
-/**
- * Applies queued changes in order, and lists those that were `unsaved`. The batch is one
- * transaction, `tx`; if a change breaks that, each gets its own, so that the rest still go through.
- */
-export default async (store, userId, changes, delivery, log) => {
-  if (changes.length === 0) return { unsaved: [] };
-  try {
-    return await applyTogether(store, startAttempt(userId, delivery), changes);
-  } catch {
-    return applySingly(store, startAttempt(userId, delivery), changes, log);
-  }
 };

@@ -1,13 +1,17 @@
+import cachedBy from '../../domain/cachedBy.js';
 import { isBuyer } from '../../domain/roles.js';
 import describeProblem from '../../domain/describeProblem.js';
 import { changedFields } from '../../domain/sameValue.js';
 import { APP_MARK, CLOCK_TOLERANCE_MS, idsAtStake, packRows } from '../../domain/wire.js';
 import { loadActor, requireActive } from '../accounts/actor.js';
 import { readHead } from '../store/history.js';
-import applyBatch, { mayDeliver } from './applyBatch.js';
+import { mayDeliver } from './applyBatch.js';
+import batchWriter from './batchWriter.js';
 import { openCursor, sealCursor } from './cursor.js';
 import noteEmptiedQueue from './noteEmptiedQueue.js';
 import pullPage, { countUnread, keyOf, sortByView } from './pullPage.js';
+
+const writerOf = cachedBy(batchWriter);
 
 const LOST_CURSOR = ['history_restored', 'cursor_invalid'];
 
@@ -46,13 +50,11 @@ export default async (store, sender, request, log) => {
 
   // What is resent was made long before this request, so only its own mark says anything.
   const clockWrong = !resent && Math.abs(Date.now() - clock) > CLOCK_TOLERANCE_MS;
-  const { unsaved, tx } = await applyBatch(
-    store,
-    sender.id,
-    changes,
-    { queued: true, clockWrong, resent },
-    log,
-  );
+  const delivery = { queued: true, clockWrong, resent };
+  const { unsaved, tx } =
+    changes.length > 0
+      ? await writerOf(store)({ userId: sender.id, changes, delivery, log })
+      : { unsaved: [] };
   const unsavedIndexes = new Set(unsaved.map(({ index }) => index));
   const applied = changes.filter((_, index) => !unsavedIndexes.has(index));
 

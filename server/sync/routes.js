@@ -26,8 +26,8 @@ const input = {
   changes: field('json', z.array(run, 'bad_request'), { initial: [] }),
 };
 
-// Writers take turns anyway. More at once would only hold more unpacked batches in memory.
-const BATCHES_AT_ONCE = 2;
+// Enough for a group being answered, one being written and one waiting. More would only take memory.
+const BATCHES_AT_ONCE = 20;
 
 export default async (app) => {
   const inTurn = pLimit(BATCHES_AT_ONCE);

@@ -5,7 +5,7 @@ import { MAX_UNUSED } from '../photos/storage.js';
 import { aLand, PICTURE, pictureNumber, upload } from './support/inspecting.js';
 import startServer from './support/startServer.js';
 
-const server = await startServer();
+const server = await startServer({ onDisk: true });
 after(server.close);
 const [grower, inspector, stranger] = await Promise.all(
   ['grower', 'inspector', 'growerB'].map(server.as),

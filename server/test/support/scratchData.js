@@ -22,9 +22,21 @@ export const scratchPostgres = async () => {
   return { url: url.href, remove: () => administer(`drop database ${name} with (force)`) };
 };
 
+const newFolder = () => mkdtemp(join(tmpdir(), 'tea-grower-'));
+
+const removeFolder = (folder) => rm(folder, { recursive: true, force: true, maxRetries: 5 });
+
+/** The location of an empty database of the suite's kind, with `remove` if it leaves anything. */
+export const scratchDatabase = async (onDisk) => {
+  if (POSTGRES) return scratchPostgres();
+  if (!onDisk) return { file: ':memory:' };
+  const folder = await newFolder();
+  return { file: join(folder, 'tea-grower.sqlite'), remove: () => removeFolder(folder) };
+};
+
 export const scratchFolder = async (t) => {
-  const folder = await mkdtemp(join(tmpdir(), 'tea-grower-'));
-  t.after(() => rm(folder, { recursive: true, force: true, maxRetries: 5 }));
+  const folder = await newFolder();
+  t.after(() => removeFolder(folder));
   return folder;
 };
 

@@ -2,7 +2,7 @@ import startServer from './startServer.js';
 
 /** A server of its own for one test, closed when that ends. `auditOf(id)` lists a record's actions by name. */
 export default async (test, options) => {
-  const server = await startServer(options);
+  const server = await startServer({ onDisk: true, ...options });
   test.after(server.close);
   const auditOf = async (recordId) => {
     const query = server.store.db

@@ -5,19 +5,19 @@ import openStore from '../../store/openStore.js';
 import { resources } from '../../subjects.js';
 import client from './client.js';
 import { addFaults, withFaults } from './faults.js';
-import { POSTGRES, scratchPostgres } from './scratchData.js';
+import { scratchDatabase } from './scratchData.js';
 
 /**
  * The real server on a free port, on a scratch database unless given a `location`, holding the
- * demo's sample unless `empty`. Set fields of `faults` (see faults.js) to make it misbehave.
+ * demo's sample unless `empty`. A scratch SQLite is in memory unless `onDisk`. Set fields of `faults`
+ * (see faults.js) to make it misbehave.
  */
-export default async ({ empty = false, location, port = 0, settings } = {}) => {
+export default async ({ empty = false, location, onDisk, port = 0, settings } = {}) => {
   const faults = {};
-  const scratch = POSTGRES && !location ? await scratchPostgres() : undefined;
-  const store = await openStore(
-    location ?? scratch ?? { file: ':memory:' },
-    withFaults(resources, faults),
-  );
+  const scratch = location ? undefined : await scratchDatabase(onDisk);
+  const store = await openStore(location ?? scratch, withFaults(resources, faults), {
+    overlaps: true,
+  });
   if (!empty) await fillDemo(store);
   const app = await buildApp(store, { demo: !empty, logger: { level: 'error' }, ...settings });
   addFaults(app, faults);
@@ -54,7 +54,7 @@ export default async ({ empty = false, location, port = 0, settings } = {}) => {
       app.server.closeAllConnections();
       await app.close();
       await store.close();
-      await scratch?.remove();
+      await scratch?.remove?.();
     },
   };
 };
