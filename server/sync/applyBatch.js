@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import cachedBy from '../../domain/cachedBy.js';
 import { inputFieldsOf, referencesOf } from '../../domain/changes.js';
 import { ANY_ID, CLIENT_ID, instant } from '../../domain/fields.js';
 import { parseFields } from '../../domain/parseFields.js';
@@ -27,24 +28,22 @@ const checkedChange = (tx, change) => {
     : { ...change, ...parseFields(MADE_AT, change) };
 };
 
-const preloadFor = async (tx, batches) => {
-  const idsByKind = { users: new Set(batches.map(({ userId }) => userId)) };
-  const want = ({ kind, id }) => {
-    (idsByKind[kind] ??= new Set()).add(id);
-  };
-  for (const change of batches.flatMap(({ changes }) => changes)) {
-    if (isWellFormed(tx.resources, change)) {
-      const fields = inputFieldsOf(tx.resources[change.kind].kind, change.op);
-      want(change);
-      referencesOf(fields, change.fields).forEach(want);
+/** For some resources and a batch, the records that it names, as { kind, recordId }. */
+const namedBy = cachedBy((resources) =>
+  cachedBy(({ userId, changes }) => {
+    const named = [{ kind: 'users', recordId: userId }];
+    for (const change of changes.filter((one) => isWellFormed(resources, one))) {
+      const fields = inputFieldsOf(resources[change.kind].kind, change.op);
+      for (const { kind, id } of [change, ...referencesOf(fields, change.fields)]) {
+        if (ANY_ID.test(id)) named.push({ kind, recordId: id });
+      }
     }
-  }
-  for (const [kind, ids] of Object.entries(idsByKind))
-    await tx.preload(
-      kind,
-      [...ids].filter((id) => ANY_ID.test(id)),
-    );
-};
+    return named;
+  }),
+);
+
+export const preloadFor = async (reader, batches) =>
+  reader.preloadEach(batches.flatMap(namedBy(reader.resources)));
 
 /** Leaf that a suspended collector took before they knew is still the grower's, so it comes in. */
 export const mayDeliver = (actor, { kind, op }) =>
@@ -87,8 +86,10 @@ const startAttempt = (userId, delivery) => {
   };
 };
 
-// The database writes each run of this many changes while the next is being checked.
+// The database writes each run of this many changes while the next is being checked. The first is
+// short, as it has nothing to do until then.
 const CHANGES_AHEAD = 100;
+const FIRST_RUN = 20;
 
 const applyOrRefuse = async (tx, attempt, change, index) => {
   const { writeCount } = tx;
@@ -110,7 +111,7 @@ export const applyTogether = async (tx, batches) => {
     for (const [index, change] of changes.entries()) {
       await applyOrRefuse(tx, attempt, change, index);
       count += 1;
-      if (count % CHANGES_AHEAD === 0) {
+      if (count % CHANGES_AHEAD === FIRST_RUN) {
         tx.startFlush({ checkKeys: true });
         await nextTurn();
       }

@@ -1,11 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { applySingly, applyTogether } from './applyBatch.js';
+import readAhead from '../store/readAhead.js';
+import { applySingly, applyTogether, preloadFor } from './applyBatch.js';
 
 // Enough to share a commit's cost, and few enough that other writers wait only a moment.
-const CHANGES_IN_GROUP = 1500;
+const CHANGES_IN_GROUP = 1200;
 
 /** An account's second batch may repeat its first, so it waits until the first's outcomes are saved. */
-const takeGroup = (waiting) => {
+const nextGroup = (waiting) => {
   const userIds = new Set();
   let size = 0;
   for (const { userId, changes } of waiting) {
@@ -13,7 +14,7 @@ const takeGroup = (waiting) => {
     if (userIds.has(userId) || (userIds.size > 0 && size > CHANGES_IN_GROUP)) break;
     userIds.add(userId);
   }
-  return waiting.splice(0, userIds.size);
+  return waiting.slice(0, userIds.size);
 };
 
 /**
@@ -34,25 +35,33 @@ export default (store) => {
     }
   };
 
-  const writeGroup = async (group) => {
+  /** `giveRecords` is from the call before, and this one resolves with that for the next. */
+  const writeGroup = async (group, giveRecords) => {
     try {
-      const results = await store.write(async (tx) => {
+      const { results, reading } = await store.write(async (tx) => {
+        giveRecords?.(tx);
         const applied = await applyTogether(tx, group);
-        // The group before is answered only now that the database has this one's rows to work on.
+        // The database now has work in hand, so this is the time for the groups before and after.
+        tx.startFlush();
         releaseCommitted();
-        return applied;
+        const load = (reader) => preloadFor(reader, nextGroup(waiting));
+        return { results: applied, reading: readAhead(store, tx, load) };
       });
       committed.push(...group.map(({ resolve }, index) => ({ resolve, result: results[index] })));
+      return reading;
     } catch {
       releaseCommitted();
       if (group.length > 1) for (const batch of group) await writeGroup([batch]);
       else await applySingly(store, group[0]).then(group[0].resolve, group[0].reject);
+      return undefined;
     }
   };
 
   const writeAll = async () => {
     isWriting = true;
-    while (waiting.length > 0) await writeGroup(takeGroup(waiting));
+    let giveRecords;
+    while (waiting.length > 0)
+      giveRecords = await writeGroup(waiting.splice(0, nextGroup(waiting).length), giveRecords);
     isWriting = false;
     releaseCommitted();
   };

@@ -27,7 +27,7 @@ const input = {
 };
 
 // Enough for a group being answered, one being written and one waiting. More would only take memory.
-const BATCHES_AT_ONCE = 20;
+const BATCHES_AT_ONCE = 16;
 
 export default async (app) => {
   const inTurn = pLimit(BATCHES_AT_ONCE);

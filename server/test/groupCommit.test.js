@@ -220,3 +220,41 @@ test(
     assert.deepEqual(await enteredFor(grower), idsOf(changes));
   },
 );
+
+const voidOf = (id, key) => {
+  const madeAt = new Date().toISOString();
+  return { kind: 'weighings', op: 'void', id, key, madeAt, fields: { reason: 'Wet leaf' } };
+};
+
+test('a batch that was read ahead sees what the transaction before it did', async (t) => {
+  const { server, grower, factory, dealer } = await start(t);
+  const { id } = await dealer.create('/weighings', someLeaf(grower.user.growerId));
+  const repeated = weighingsFor(grower, 'twice', 1);
+
+  const { replies, transactions } = await sendWhileBusy(server, [
+    [factory, [voidOf(id, 'void-0001'), ...repeated]],
+    [dealer, [voidOf(id, 'void-0002')]],
+    [factory, repeated],
+  ]);
+  assert.deepEqual([transactions, unsavedOf(replies)], [2, [[], ['0 already_voided'], []]]);
+});
+
+test('a batch that was read ahead sees a write that came before its turn', async (t) => {
+  const { server, grower, factory, dealer } = await start(t);
+  const { store } = server;
+  const { growerId } = grower.user;
+  const { write } = store;
+  let turns = 0;
+  store.write = async (work) => {
+    turns += 1;
+    // After the turn that is held and the first batch's, the second batch has been read.
+    if (turns === 3) await write((tx) => tx.update('growers', growerId, { name: 'Renamed' }));
+    return write(work);
+  };
+
+  const { replies } = await sendWhileBusy(server, [
+    [factory, [voidOf('no-such-weighing', 'void-0001')]],
+    [dealer, weighingsFor(grower, 'later', 1)],
+  ]);
+  assert.equal(unpackRows(replies[1].saved.weighings)[0].growerName, 'Renamed');
+});
