@@ -1,4 +1,5 @@
 import channel from '../store/channel.js';
+import { readEntries } from '../store/feed.js';
 
 const GROWER_FIELD = /growerIds?$/i;
 
@@ -32,11 +33,8 @@ export default async (tx, former, successorId) => {
     ...[former.centerId, ...Object.keys(former.departures)].map(channel.center),
   ].filter(Boolean);
   const db = await tx.query();
-  const nearby = await db
-    .selectFrom('feed')
-    .select(['kind', 'recordId'])
-    .where('channel', 'in', channels)
-    .execute();
+  const nearby = [];
+  for (const name of channels) nearby.push(await readEntries(db, { channel: name }));
   for (const { name: kind, columns } of Object.values(tx.resources)) {
     const candidates = Object.entries(columns).filter(
       ([name, type]) => type.storage === 'json' || namesGrower(name, type),
@@ -47,7 +45,10 @@ export default async (tx, former, successorId) => {
           storage === 'json' ? eb(name, 'like', `%"${ids.from}"%`) : eb(name, '=', ids.from),
         ),
       );
-    const nearbyIds = nearby.filter((row) => row.kind === kind).map((row) => row.recordId);
+    const nearbyIds = nearby
+      .flat()
+      .filter((entry) => entry.kind === kind)
+      .map((entry) => entry.recordId);
     const naming = (query) => query.where(tx.isAmong('id', nearbyIds)).where(mentions);
     for (const record of await tx.find(kind, {}, naming)) {
       const fields = candidates.map(([name, type]) => [

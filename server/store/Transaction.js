@@ -1,6 +1,7 @@
 import chunks from '../../domain/chunks.js';
 import { changedFields } from '../../domain/sameValue.js';
 import { randomToken } from '../ids.js';
+import { feedRowsOf, removeEntry } from './feed.js';
 import Reader from './Reader.js';
 
 const ROWS_IN_LOT = 500;
@@ -77,19 +78,25 @@ export default class Transaction extends Reader {
     return this.db;
   }
 
-  /** Numbers a staged record, and adds its row if it is new, and its rows of the feed. */
-  publish({ resource, record, stored }) {
-    const { name: kind, toRow, channelsOf } = resource;
-    this.seq += 1;
-    const { seq } = this;
-    Object.assign(record, { seq, createdSeq: stored?.createdSeq ?? seq });
+  /** Numbers the staged records, and adds the rows of those that are new, and of the feed. */
+  publish() {
+    const byChannel = new Map();
+    for (const { resource, record, stored } of this.unwritten.values()) {
+      const { name: kind, toRow, channelsOf } = resource;
+      this.seq += 1;
+      const { seq } = this;
+      Object.assign(record, { seq, createdSeq: stored?.createdSeq ?? seq });
+      if (!stored) this.append(kind, toRow(record));
 
-    // Its former channels keep a row too, which tells their listeners that it has left their view.
-    const channels = channelsOf(record);
-    for (const channel of stored ? new Set([...channelsOf(stored), ...channels]) : channels) {
-      this.append('feed', { channel, seq, kind, recordId: record.id });
+      // Its former channels keep an entry too, which tells their listeners that it has left their view.
+      const channels = channelsOf(record);
+      for (const channel of stored ? new Set([...channelsOf(stored), ...channels]) : channels) {
+        if (!byChannel.has(channel)) byChannel.set(channel, []);
+        byChannel.get(channel).push({ seq, kind, recordId: record.id });
+      }
     }
-    if (!stored) this.append(kind, toRow(record));
+    for (const [channel, entries] of byChannel)
+      for (const row of feedRowsOf(channel, entries)) this.append('feed', row);
   }
 
   async rewrite({ resource, record, stored }) {
@@ -99,14 +106,7 @@ export default class Transaction extends Reader {
       .set(toColumns(changedFields(stored, record)))
       .where('id', '=', record.id)
       .execute();
-    const formerChannels = channelsOf(stored);
-    if (formerChannels.length > 0) {
-      await this.db
-        .deleteFrom('feed')
-        .where('channel', 'in', formerChannels)
-        .where('seq', '=', stored.seq)
-        .execute();
-    }
+    await removeEntry(this.db, channelsOf(stored), { seq: stored.seq, kind });
   }
 
   /**
@@ -114,7 +114,7 @@ export default class Transaction extends Reader {
    * edits. While any foreign key is unmet, SQLite searches whole tables for each row that is added.
    */
   async insertNew(options) {
-    for (const entry of this.unwritten.values()) this.publish(entry);
+    this.publish();
     const tables = [...new Set([...Object.keys(this.resources), ...this.newRows.keys()])];
     const lots = tables.flatMap((table) =>
       chunks(this.newRows.get(table) ?? [], ROWS_IN_LOT).map((rows) => ({ table, rows })),

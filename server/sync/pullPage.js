@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { countEntries, readEntries } from '../store/feed.js';
 import { readHead } from '../store/history.js';
 import districtFeed, { isDistrictChannel } from './districtFeed.js';
 
@@ -21,44 +21,18 @@ const planWalks = (actor, { head, read, leaving }) => {
   return [...left, ...joined];
 };
 
-// The index by kind leaves out what would make up most of it and gain little: weighings, which are
-// most of their channels, and a grower's own channel, which is short.
-const isIndexed = (channel, kind) => kind && kind !== 'weighings' && !channel.startsWith('grower:');
-const IN_INDEX = sql`kind <> 'weighings' and substr(channel, 1, 7) <> 'grower:'`;
-
-const unread = (db, { channel, after }, head, kind) => {
-  const rows = db.selectFrom('feed').where('channel', '=', channel);
-  if (!isIndexed(channel, kind)) {
-    const ofAllKinds = rows.where('seq', '>', after).where('seq', '<=', head.seq);
-    return kind ? ofAllKinds.where('kind', '=', kind) : ofAllKinds;
-  }
-  // As a range of the index by kind. Given `kind = ?`, SQLite reads the whole channel instead.
-  return rows
-    .where(IN_INDEX)
-    .where((eb) => eb(eb.refTuple('kind', 'seq'), '>', eb.tuple(kind, after)))
-    .where((eb) => eb(eb.refTuple('kind', 'seq'), '<=', eb.tuple(kind, head.seq)))
-    .orderBy('kind');
-};
-
 /** Roughly how many records a cursor has still to read. */
 export const countUnread = async (db, actor, cursor) => {
   let total = 0;
-  for (const walk of planWalks(actor, cursor)) {
-    const query = unread(db, walk, cursor.head).select((eb) => eb.fn.countAll().as('rows'));
-    total += (await query.executeTakeFirstOrThrow()).rows;
-  }
+  for (const { channel, after } of planWalks(actor, cursor))
+    total += await countEntries(db, { channel, after, upTo: cursor.head.seq });
   return total;
 };
 
-const readRows = async (reader, walk, head, kind, count) => {
-  if (walk.after === 0 && !kind && isDistrictChannel(walk.channel))
-    return (await districtFeed(reader, walk.channel, head)).slice(0, count);
-  return unread(reader.db, walk, head, kind)
-    .select(['seq', 'kind', 'recordId'])
-    .orderBy('seq')
-    .limit(count)
-    .execute();
-};
+const readWalk = async (reader, { channel, after }, head, kind, count) =>
+  after === 0 && !kind && isDistrictChannel(channel)
+    ? (await districtFeed(reader, channel, head)).slice(0, count)
+    : readEntries(reader.db, { channel, after, upTo: head.seq, kind }, count);
 
 const readFeed = async (reader, walks, head, { kind, limit, skip }) => {
   const found = new Map();
@@ -68,19 +42,19 @@ const readFeed = async (reader, walks, head, { kind, limit, skip }) => {
     let { after } = walk;
     if (!more && after < head.seq) {
       const wanted = limit + skip.size + 1;
-      const rows = await readRows(reader, walk, head, kind, wanted);
-      for (const { seq, kind: rowKind, recordId, record } of rows) {
-        const key = keyOf(rowKind, recordId);
+      const unread = await readWalk(reader, walk, head, kind, wanted);
+      for (const { seq, kind: entryKind, recordId, record } of unread) {
+        const key = keyOf(entryKind, recordId);
         if (!skip.has(key)) {
           const earlier = found.get(key);
           more = !earlier && found.size >= limit;
           if (more) break;
           const horizon = Math.max(walk.horizon, earlier?.horizon ?? 0);
-          found.set(key, { kind: rowKind, recordId, horizon, record });
+          found.set(key, { kind: entryKind, recordId, horizon, record });
         }
         after = seq;
       }
-      more ||= rows.length === wanted;
+      more ||= unread.length === wanted;
       if (!more) after = head.seq;
     }
     if (!walk.isLeaving) cursor.read[walk.channel] = after;
