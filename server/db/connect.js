@@ -13,7 +13,7 @@ const sendAhead = async (trx, start) => {
 /**
  * Connects to PostgreSQL at `url` if there is one, or else to the SQLite `file`. Beside Kysely's own
  * methods there are each database's quickest ways to work in bulk: `insertRows(trx, lots)` adds lots of
- * like rows, each { table, rows }, and `isAmong(column, values)` is an `in` for any number of values.
+ * like rows, each { table, rows }, and `isAmong(column, values)` is an `in` for any number of texts.
  *
  * A connection that `overlaps` takes more writes while it works through the earlier ones, and SQLite
  * does so on a thread of its own. It cannot stream rows.

@@ -37,7 +37,9 @@ const insertionOf = (lots, { checkKeys }) => {
   return (connection) => connection.executeQuery(query);
 };
 
-const isAmong = (column, values) => sql`${sql.ref(column)} = any(${values})`;
+// The subquery hides how many there are. Given a few hundred, PostgreSQL would read the whole table.
+const isAmong = (column, values) =>
+  sql`${sql.ref(column)} = any((select ${values}::text[])::text[])`;
 
 export default (connectionString, options) => {
   // Loaded on first use, which spares a server on SQLite its memory.

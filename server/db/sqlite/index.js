@@ -7,7 +7,7 @@ import openOnThread from './openOnThread.js';
 const ROWS_IN_STATEMENT = 20;
 
 // The writer's holds the pages that a group of batches changes. The reader's is emptied by each commit.
-const WRITER_CACHE = { cacheKb: 8000 };
+const WRITER_CACHE = { cacheKb: 6000 };
 const READER_CACHE = { cacheKb: 4000 };
 
 const isAmong = (column, values) =>
