@@ -21,7 +21,8 @@ export default async (tx, weigher, { check, growerId, centerId, at }) => {
   if (!centersReadBy(tx).has(centerId)) await readOpenRequests(tx, centerId);
   for (const request of tx.knownOf('requests').values()) {
     const isMet =
-      request?.growerId === growerId &&
+      request?.kind === 'collection' &&
+      request.growerId === growerId &&
       request.targetId === centerId &&
       request.payload.date === dayOf(at);
     if (isMet && !request.deleted && isOpenRequest(request))

@@ -53,10 +53,14 @@ export default class Transaction extends Reader {
     return this.update(kind, id, { deleted: true });
   }
 
-  /** Adds a row, with every column given, to a table that is not a kind of record. */
-  append(table, row) {
+  #gather(table, row) {
     if (!this.newRows.has(table)) this.newRows.set(table, []);
     this.newRows.get(table).push(row);
+  }
+
+  /** Adds a row, with every column given, to a table that is not a kind of record. */
+  append(table, row) {
+    this.#gather(table, row);
     this.writeCount += 1;
   }
 
@@ -64,7 +68,8 @@ export default class Transaction extends Reader {
   audit(actor, action, record, details = {}) {
     this.append('audit', {
       id: randomToken(),
-      at: this.now,
+      // Not `now`, which several accounts' changes may share.
+      at: new Date().toISOString(),
       actorId: actor?.id ?? null,
       factoryId: record?.factoryId ?? actor?.factoryId ?? null,
       action,
@@ -86,7 +91,7 @@ export default class Transaction extends Reader {
       this.seq += 1;
       const { seq } = this;
       Object.assign(record, { seq, createdSeq: stored?.createdSeq ?? seq });
-      if (!stored) this.append(kind, toRow(record));
+      if (!stored) this.#gather(kind, toRow(record));
 
       // Its former channels keep an entry too, which tells their listeners that it has left their view.
       const channels = channelsOf(record);
@@ -96,7 +101,7 @@ export default class Transaction extends Reader {
       }
     }
     for (const [channel, entries] of byChannel)
-      for (const row of feedRowsOf(channel, entries)) this.append('feed', row);
+      for (const row of feedRowsOf(channel, entries)) this.#gather('feed', row);
   }
 
   async rewrite({ resource, record, stored }) {

@@ -128,7 +128,8 @@ export const applySingly = async (store, { userId, changes, delivery, log }) => 
     try {
       await store.write((tx) => attempt.perform(tx, change, index));
     } catch (error) {
-      // If the database itself is down this write throws too, and no change is blamed.
+      // No change is blamed if the database is locked, or is down so that this write throws too.
+      if (error.code === 'SQLITE_BUSY') throw error;
       await store.write((tx) => {
         if (error instanceof Problem) return attempt.refuse(tx, change, index, error);
         log.error({ err: error, kind: change.kind, id: change.id }, 'A queued change failed');

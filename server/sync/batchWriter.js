@@ -5,6 +5,9 @@ import { applySingly, applyTogether, preloadFor } from './applyBatch.js';
 // Enough to share a commit's cost, and few enough that other writers wait only a moment.
 const CHANGES_IN_GROUP = 1200;
 
+// A reply waits until the database has the next group in hand, but not behind a slow writer.
+const LONGEST_HOLD_MS = 250;
+
 /** An account's second batch may repeat its first, so it waits until the first's outcomes are saved. */
 const nextGroup = (waiting) => {
   const userIds = new Set();
@@ -48,11 +51,14 @@ export default (store) => {
         return { results: applied, reading: readAhead(store, tx, load) };
       });
       committed.push(...group.map(({ resolve }, index) => ({ resolve, result: results[index] })));
+      setTimeout(releaseCommitted, LONGEST_HOLD_MS).unref();
       return reading;
-    } catch {
+    } catch (error) {
+      group[0].log.warn({ err: error }, 'A transaction of queued changes is being split');
       releaseCommitted();
       if (group.length > 1) for (const batch of group) await writeGroup([batch]);
-      else await applySingly(store, group[0]).then(group[0].resolve, group[0].reject);
+      // Not awaited: other batches take turns with its many small transactions.
+      else applySingly(store, group[0]).then(group[0].resolve, group[0].reject);
       return undefined;
     }
   };

@@ -106,6 +106,37 @@ test('batches that wait share a transaction, and each gets its own results', asy
   assert.deepEqual(await enteredFor(growerB), idsOf(theirs));
 });
 
+test('a refusal that comes after a query costs the shared transaction nothing', async (t) => {
+  const { server, grower, factory, collector, dealer } = await start(t);
+  const { centerId, leafBookNo } = await grower.get(`/growers/${grower.user.growerId}`);
+  const fields = { name: 'Twin', centerId, leafBookNo };
+
+  const { replies, transactions } = await sendWhileBusy(server, [
+    [factory, weighingsFor(grower, 'first', 1)],
+    [collector, weighingsFor(grower, 'ours', 5)],
+    [dealer, [{ kind: 'growers', op: 'create', id: 'twin-0001', fields }]],
+  ]);
+  assert.deepEqual([transactions, unsavedOf(replies)], [2, [[], [], ['0 book_number_taken']]]);
+});
+
+test('a batch that must go change by change holds up no other', async (t) => {
+  const { server, grower, collector, dealer } = await start(t);
+  const broken = weighingsFor(grower, 'broken', 40);
+  const [other] = weighingsFor(grower, 'other', 1);
+  const order = [];
+  server.faults.beforeCreate = (kind, { id }) => {
+    order.push(id);
+    assert.notEqual(id, broken[0].id);
+  };
+
+  await sendWhileBusy(server, [
+    [collector, broken],
+    [dealer, [other]],
+  ]);
+  assert.ok(order.indexOf(other.id) < order.indexOf(broken.at(-1).id));
+  assert.deepEqual(await enteredFor(grower), idsOf([...broken.slice(1), other]));
+});
+
 const BREAKAGES = {
   throws: () => assert.fail('Broken'),
   'the database refuses': (record) => Object.assign(record, { collectorId: 'nobody' }),

@@ -52,8 +52,9 @@ export default ({ writer, reader }) => {
       release: () => endTurn?.(),
       executeQuery: async ({ sql, parameters, query }) =>
         forKysely(await (await sideFor(query)).query(sql, parameters)),
-      async *streamQuery({ sql, parameters, query }) {
-        for (const row of (await sideFor(query)).iterate(sql, parameters)) yield { rows: [row] };
+      async *streamQuery({ sql, parameters }) {
+        if (reader) throw new Error('A stream would hold every other read at its snapshot');
+        for (const row of (await inTurn()).iterate(sql, parameters)) yield { rows: [row] };
       },
     };
   };
