@@ -1,6 +1,6 @@
 /*
- * The same routers as on a phone, with plain views. A browser shows no transitions, and would spend
- * a fifth of each screen's opening on their cards.
+ * The same routers as on a phone, with plain views. A browser shows no transitions, and would still
+ * set up their animated cards at each screen's opening.
  */
 import {
   createNavigatorFactory,
